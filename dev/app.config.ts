@@ -1,0 +1,19 @@
+// Expo compiles only this file; tsx lets it import the production project's TypeScript.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { createConfig } from '../app/app.config';
+
+const config = createConfig({
+  name: 'Corridor Dev',
+  slug: 'corridor-dev',
+  applicationId: 'com.corridor.app.dev',
+  assetDirectory: '../app/assets',
+});
+
+export default {
+  ...config,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single' },
+} satisfies ExpoConfig;

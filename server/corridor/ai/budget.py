@@ -1,0 +1,33 @@
+"""The daily limit on model calls."""
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col
+
+from corridor.ai.models import AiUsage
+from corridor.clock import get_current_time, get_new_york_date, get_next_new_york_midnight
+from corridor.database import Database
+from corridor.errors import ApiError, ErrorCode
+
+
+async def reserve_model_call(database: Database, daily_budget: int) -> None:
+    """Atomically count one call against today's budget, or raise `ai_budget_exhausted`."""
+    now = get_current_time()
+    call_count = col(AiUsage.call_count)
+    statement = (
+        insert(AiUsage)
+        .values(day=get_new_york_date(now), call_count=1)
+        .on_conflict_do_update(
+            index_elements=["day"],
+            set_={"call_count": call_count + 1},
+            where=call_count < daily_budget,
+        )
+        .returning(call_count)
+    )
+    async with database.begin_transaction() as session:
+        is_reserved = (await session.exec(statement)).first() is not None
+    if not is_reserved:
+        raise ApiError(
+            ErrorCode.AI_BUDGET_EXHAUSTED,
+            "The daily budget of model calls is exhausted",
+            retry_at=get_next_new_york_midnight(now),
+        )

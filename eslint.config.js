@@ -30,12 +30,15 @@ const ALLOWED_IMPORTS = {
   navigation: [...BELOW_SCREENS, 'screens'],
 };
 
-const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedPaths]) => ({
-  target: path.join(SOURCE_DIRECTORY, layer),
-  from: SOURCE_DIRECTORY,
-  except: [layer, ...allowedPaths],
-  message: `${layer} may import only: ${[layer, ...allowedPaths].join(', ')}.`,
-}));
+const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, otherPaths]) => {
+  const allowedPaths = [...new Set([layer, ...otherPaths])];
+  return {
+    target: path.join(SOURCE_DIRECTORY, layer),
+    from: SOURCE_DIRECTORY,
+    except: allowedPaths,
+    message: `${layer} may import only: ${allowedPaths.join(', ')}.`,
+  };
+});
 
 const productionZone = {
   target: path.join(__dirname, 'app'),
@@ -62,8 +65,10 @@ module.exports = defineConfig([
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   {
-    files: ['*.js'],
+    // Node code, whose environment variables Expo does not inline.
+    files: ['*.{js,ts,mts}', 'bench/**', 'dev/{scripts,upstream}/**', 'e2e/**'],
     languageOptions: { globals: globals.node },
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: ['app/**/*.{ts,tsx}'],

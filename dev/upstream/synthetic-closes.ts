@@ -13,7 +13,7 @@ const PROFILES: Record<string, PriceProfile> = {
   QQQ:     { seed: 6,  lastClose: 486.37, hv30: 0.227, longRunVolatility: 0.21, annualLogReturn: 0.14 },
   NVDA:    { seed: 7,  lastClose: 184.92, hv30: 0.468, longRunVolatility: 0.45, annualLogReturn: 0.35 },
   AAPL:    { seed: 8,  lastClose: 241.56, hv30: 0.254, longRunVolatility: 0.26, annualLogReturn: 0.2 },
-  TSLA:    { seed: 21, lastClose: 338.19, hv30: 0.583, longRunVolatility: 0.54, annualLogReturn: 0.28 },
+  TSLA:    { seed: 24, lastClose: 338.19, hv30: 0.583, longRunVolatility: 0.54, annualLogReturn: 0.28 },
   MSFT:    { seed: 10, lastClose: 447.83, hv30: 0.236, longRunVolatility: 0.24, annualLogReturn: 0.19 },
   'BRK.B': { seed: 11, lastClose: 472.45, hv30: 0.164, longRunVolatility: 0.17, annualLogReturn: 0.1 },
   [FIXTURE_SYMBOLS.lowPrice]:

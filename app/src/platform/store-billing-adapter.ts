@@ -15,8 +15,12 @@ export interface StoreBillingModule {
   addListener(eventName: 'onPurchasesChange', listener: () => void): { remove(): void };
 }
 
-const entitlementSchema = z.object({ isPro: z.boolean(), expiresAt: z.iso.datetime().nullish() });
-const purchaseStatusSchema = z.enum(['purchased', 'pending', 'cancelled', 'failed']);
+const expiresAtSchema = z.iso.datetime().nullish();
+const entitlementSchema = z.object({ isPro: z.boolean(), expiresAt: expiresAtSchema });
+const purchaseSchema = z.object({
+  status: z.enum(['purchased', 'pending', 'cancelled', 'failed']),
+  expiresAt: expiresAtSchema,
+});
 const offerSchema = z.object({ displayPrice: z.string().min(1), period: z.string() });
 
 const PERIOD_UNITS: Record<string, ProOffer['period']['unit']> = {
@@ -56,7 +60,13 @@ export function createStoreBilling(nativeModule: StoreBillingModule | null): Bil
   return {
     getEntitlement,
     async purchasePro() {
-      const status = purchaseStatusSchema.parse(await requireModule().purchase(PRO_PRODUCT_ID));
+      const { status, expiresAt } = purchaseSchema.parse(
+        await requireModule().purchase(PRO_PRODUCT_ID),
+      );
+      // A completed purchase is not queried again: a failed query must not hide what was paid for.
+      if (status === 'purchased') {
+        return { status, isPro: true, expiresAt: expiresAt ?? null };
+      }
       return { ...(await getEntitlement()), status };
     },
     async restore() {

@@ -3,13 +3,14 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import { createConfig } from '../app/app.config';
+import { APPLICATION_ID, createConfig } from '../app/app.config';
 
 const config = createConfig({
   name: 'Corridor Dev',
   slug: 'corridor-dev',
-  applicationId: 'com.corridor.app.dev',
+  applicationId: `${APPLICATION_ID}.dev`,
   assetDirectory: '../app/assets',
+  allowsLocalHttp: true,
 });
 
 export default {

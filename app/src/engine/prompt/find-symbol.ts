@@ -41,10 +41,11 @@ function isCommonWord(word: Word): boolean {
 
 /** Finds the first company name or ticker that cannot be an ordinary word. */
 function findUnambiguousSymbol(text: string, words: Word[], capitalWords: Word[]): string | null {
+  const capitalWordSet = new Set(capitalWords);
   const ticker = words.find(
     (word) =>
       KNOWN_TICKERS.has(word.text.toLowerCase()) ||
-      (capitalWords.includes(word) && !isCommonWord(word)),
+      (capitalWordSet.has(word) && !isCommonWord(word)),
   );
   const name = NAME.exec(text);
   if (name?.[1] && name.index <= (ticker?.index ?? Infinity)) {

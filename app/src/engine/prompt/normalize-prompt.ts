@@ -13,7 +13,7 @@ function normalizePunctuation(text: string): string {
   return text
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[\u2018\u2019]/g, "'")
-    .replace(/\.{2,}(?=[$\d])/g, '-')
+    .replace(/\.{2,3}(?=[$\d])/g, '-')
     .replace(/\+\/?-|±/g, ' plus or minus ')
     .replace(/->|→/g, ' to ')
     .replace(/[>≥]=?/g, ' above ')

@@ -4,6 +4,7 @@ from typing import Literal
 
 from fastapi import APIRouter, Request
 from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from corridor.ai.models import AiUsage
 from corridor.errors import ErrorCode, describe_errors
@@ -21,7 +22,10 @@ class Health(CamelCaseModel):
 @router.get("/health", responses=describe_errors(ErrorCode.DATABASE_UNAVAILABLE))
 async def get_health(request: Request) -> Health:
     """Succeeds if the database answers and its tables exist."""
-    async with get_services(request).database.begin_transaction() as session:
-        for table in (CacheRow, AiUsage):
-            await session.exec(select(table).limit(0))
+    await get_services(request).database.run_transaction(_query_tables)
     return Health(status="ok")
+
+
+async def _query_tables(session: AsyncSession) -> None:
+    for table in (CacheRow, AiUsage):
+        await session.exec(select(table).limit(0))

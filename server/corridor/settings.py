@@ -11,7 +11,7 @@ from pydantic import (
     field_validator,
     model_validator,
 )
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 QuoteFeed = Literal["delayed_sip", "iex", "sip"]
 HistoryFeed = Literal["iex", "sip"]
@@ -74,6 +74,8 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     """Read `settings_class` from the environment, or exit naming each invalid variable."""
     try:
         return settings_class()
+    except SettingsError as error:
+        raise SystemExit(f"Invalid settings. Expected JSON: {error}") from None
     except ValidationError as error:
         problems = [
             " ".join([*(f"{str(name).upper()}:" for name in detail["loc"]), detail["msg"]])

@@ -23,9 +23,8 @@ async def reserve_model_call(database: Database, daily_budget: int) -> None:
         )
         .returning(call_count)
     )
-    async with database.begin_transaction() as session:
-        is_reserved = (await session.exec(statement)).first() is not None
-    if not is_reserved:
+    result = await database.run_transaction(lambda session: session.exec(statement))
+    if result.first() is None:
         raise ApiError(
             ErrorCode.AI_BUDGET_EXHAUSTED,
             "The daily budget of model calls is exhausted",

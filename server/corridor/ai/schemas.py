@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal, Self
 
-from pydantic import Field, StringConstraints, model_validator
+from pydantic import Field, StringConstraints, ValidationInfo, field_validator, model_validator
 
 from corridor.schemas import CamelCaseModel, Price
 from corridor.symbols import Symbol
@@ -47,14 +47,15 @@ class AdviceRequest(CamelCaseModel):
     days: Annotated[int, Field(strict=True, ge=1, le=MAX_HORIZON_DAYS)]
     hv30: Annotated[float, Field(strict=True, gt=0, le=100, description="0.2 means 20%")]
 
-    @model_validator(mode="after")
-    def check_levels(self) -> Self:
-        if self.scenario != "inRange":
-            if len(self.levels) != 1:
-                raise ValueError(f"levels must hold one price for {self.scenario}")
-        elif len(self.levels) != 2 or self.levels[0] >= self.levels[1]:
-            raise ValueError("levels must hold two ascending prices for inRange")
-        return self
+    @field_validator("levels")
+    @classmethod
+    def check_levels(cls, levels: list[float], info: ValidationInfo) -> list[float]:
+        if info.data.get("scenario") != "inRange":
+            if len(levels) != 1:
+                raise ValueError("expected one price unless scenario is inRange")
+        elif len(levels) != 2 or levels[0] >= levels[1]:
+            raise ValueError("expected two ascending prices when scenario is inRange")
+        return levels
 
 
 class StructureLeg(CamelCaseModel):

@@ -9,6 +9,7 @@ from typing import Generic, TypeVar
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from corridor.database import Database
 from corridor.market_data.models import CacheRow
@@ -40,8 +41,7 @@ class CacheRepository(Generic[T]):
         statement = select(CacheRow).where(
             CacheRow.dataset == self._dataset, col(CacheRow.symbol).in_(symbols)
         )
-        async with self._database.begin_transaction() as session:
-            rows = (await session.exec(statement)).all()
+        rows = await self._database.run_transaction(lambda session: session.exec(statement))
         entries: dict[str, CacheEntry[T]] = {}
         for row in rows:
             try:
@@ -53,31 +53,40 @@ class CacheRepository(Generic[T]):
 
     async def write_entries(self, entries: Mapping[str, CacheEntry[T]]) -> None:
         """Replace older rows with `entries`, then delete the oldest rows beyond the limit."""
+
+        async def write_rows(session: AsyncSession) -> None:
+            await self._upsert_rows(session, entries)
+            for is_unknown in {entry.value is None for entry in entries.values()}:
+                await self._delete_excess_rows(session, is_unknown)
+
+        await self._database.run_transaction(write_rows)
+
+    async def _upsert_rows(
+        self, session: AsyncSession, entries: Mapping[str, CacheEntry[T]]
+    ) -> None:
         # Every worker locks rows in the same order, which prevents deadlocks.
         rows = [self._build_row(symbol, entries[symbol]) for symbol in sorted(entries)]
         statement = insert(CacheRow).values(rows)
-        statement = statement.on_conflict_do_update(
-            index_elements=["dataset", "symbol"],
-            set_={name: statement.excluded[name] for name in ("payload", "fetched_at")},
-            where=col(CacheRow.fetched_at) <= statement.excluded.fetched_at,
+        await session.exec(
+            statement.on_conflict_do_update(
+                index_elements=["dataset", "symbol"],
+                set_={name: statement.excluded[name] for name in ("payload", "fetched_at")},
+                where=col(CacheRow.fetched_at) <= statement.excluded.fetched_at,
+            )
         )
-        async with self._database.begin_transaction() as session:
-            await session.exec(statement)
-            # Separate limits keep a flood of unknown symbols from evicting real data.
-            for is_unknown in {entry.value is None for entry in entries.values()}:
-                excess_symbols = (
-                    select(CacheRow.symbol)
-                    .where(CacheRow.dataset == self._dataset)
-                    .where(col(CacheRow.payload).is_(None) == is_unknown)
-                    .order_by(col(CacheRow.fetched_at).desc())
-                    .offset(self._max_row_count)
-                )
-                await session.exec(
-                    delete(CacheRow).where(
-                        col(CacheRow.dataset) == self._dataset,
-                        col(CacheRow.symbol).in_(excess_symbols),
-                    )
-                )
+
+    async def _delete_excess_rows(self, session: AsyncSession, is_unknown: bool) -> None:
+        """Limit unknown symbols separately, so that a flood of them evicts no real data."""
+        is_in_dataset = col(CacheRow.dataset) == self._dataset
+        excess_symbols = (
+            select(CacheRow.symbol)
+            .where(is_in_dataset, col(CacheRow.payload).is_(None) == is_unknown)
+            .order_by(col(CacheRow.fetched_at).desc())
+            .offset(self._max_row_count)
+        )
+        await session.exec(
+            delete(CacheRow).where(is_in_dataset, col(CacheRow.symbol).in_(excess_symbols))
+        )
 
     def _build_row(self, symbol: str, entry: CacheEntry[T]) -> dict[str, object]:
         value = entry.value

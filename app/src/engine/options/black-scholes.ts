@@ -1,55 +1,76 @@
-import { assertPositive } from '../preconditions';
+import { assertFinite, assertPositive } from '../preconditions';
 import {
   calculateHorizonVolatility,
   DAYS_PER_YEAR,
   type Distribution,
 } from '../probability/distribution';
-import { calculateNormalCdf, calculateNormalDensity } from '../probability/normal';
+import { calculateCdfFromDensity, calculateNormalDensity } from '../probability/normal';
+import { SHARES_PER_CONTRACT } from './money';
 
 export type OptionType = 'call' | 'put';
 
-export interface Option {
+export interface Leg {
   optionType: OptionType;
   strike: number;
+  /** Contracts: positive for long, negative for short. */
+  quantity: number;
 }
 
+/** In dollars, for the whole position. */
 export interface Greeks {
-  /** Change in price per $1 rise in spot. */
+  /** Change in value per $1 rise in spot. */
   delta: number;
   /** Change in delta per $1 rise in spot. */
   gamma: number;
-  /** Change in price per calendar day that passes. Negative for time decay. */
+  /** Change in value per calendar day that passes. Negative for time decay. */
   theta: number;
-  /** Change in price per percentage point of volatility. */
+  /** Change in value per percentage point of volatility. */
   vega: number;
 }
 
 export interface Valuation extends Greeks {
+  /** Dollars, unrounded. Negative for a net short position. */
   price: number;
 }
 
-const VOLATILITY_POINT = 0.01;
+const POINTS_PER_UNIT = 100;
 
-/** Price and Greeks per share of a European option with no dividend, expiring in distribution.days. */
-export function valueOption(distribution: Distribution, { optionType, strike }: Option): Valuation {
-  assertPositive('strike', strike);
+/**
+ * The Black-Scholes price and Greeks of European options without dividends that expire in
+ * distribution.days. All five figures are linear in three sums over the legs.
+ */
+export function valuePosition(distribution: Distribution, legs: readonly Leg[]): Valuation {
   const horizonVolatility = calculateHorizonVolatility(distribution);
   const { spot, volatility, rate, days } = distribution;
-  const sign = optionType === 'call' ? 1 : -1;
+  const dailyRate = rate / DAYS_PER_YEAR;
+  const forward = spot * Math.exp(dailyRate * days);
 
-  const discountedStrike = strike * Math.exp((-rate * days) / DAYS_PER_YEAR);
-  const d1 = Math.log(spot / discountedStrike) / horizonVolatility + horizonVolatility / 2;
-  const d2 = d1 - horizonVolatility;
-  const density = calculateNormalDensity(d1);
-  const delta = sign * calculateNormalCdf(sign * d1);
-  const strikeTerm = sign * discountedStrike * calculateNormalCdf(sign * d2);
-  const volatilityTerm = spot * density * horizonVolatility;
+  let delta = 0; // Σ shares * ±N(±d1)
+  let strikeSum = 0; // Σ shares * ±N(±d2) * strike / forward
+  let densitySum = 0; // Σ shares * φ(d1)
+  for (const { optionType, strike, quantity } of legs) {
+    assertPositive('strike', strike);
+    assertFinite('quantity', quantity);
+    const shareCount = quantity * SHARES_PER_CONTRACT;
+    const sign = optionType === 'call' ? 1 : -1;
+    const moneyness = forward / strike;
+    const d1 = Math.log(moneyness) / horizonVolatility + horizonVolatility / 2;
+    const d2 = d1 - horizonVolatility;
+    const density = calculateNormalDensity(d1);
 
+    delta += sign * shareCount * calculateCdfFromDensity(sign * d1, density);
+    // φ(d2) = φ(d1) * moneyness.
+    strikeSum +=
+      (sign * shareCount * calculateCdfFromDensity(sign * d2, density * moneyness)) / moneyness;
+    densitySum += shareCount * density;
+  }
+
+  const volatilityTerm = densitySum * horizonVolatility;
   return {
-    price: spot * delta - strikeTerm,
+    price: spot * (delta - strikeSum),
     delta,
-    gamma: density / (spot * horizonVolatility),
-    theta: -volatilityTerm / (2 * days) - (rate * strikeTerm) / DAYS_PER_YEAR,
-    vega: (volatilityTerm / volatility) * VOLATILITY_POINT,
+    gamma: densitySum / (spot * horizonVolatility),
+    theta: -spot * (volatilityTerm / (2 * days) + dailyRate * strikeSum),
+    vega: (spot * volatilityTerm) / (volatility * POINTS_PER_UNIT),
   };
 }

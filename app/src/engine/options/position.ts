@@ -3,20 +3,11 @@
 
 import { assertFinite, assertInteger, getElement } from '../preconditions';
 import { calculateProbabilityAbove, type Distribution } from '../probability/distribution';
-import {
-  type Greeks,
-  type Option,
-  type OptionType,
-  type Valuation,
-  valueOption,
-} from './black-scholes';
+import { type Greeks, type Leg, type OptionType, valuePosition } from './black-scholes';
 import { roundToCent, SHARES_PER_CONTRACT } from './money';
 import { roundPremiums } from './premium-rounding';
 
-export interface Leg extends Option {
-  /** Contracts: positive for long, negative for short. */
-  quantity: number;
-}
+export type { Leg };
 
 export interface PricedLeg extends Leg {
   /** Theoretical dollars per share, in whole cents. */
@@ -71,22 +62,6 @@ export function createVerticalLegs(vertical: {
   ];
 }
 
-/** The unrounded price and the Greeks of the legs together, in dollars. */
-export function valuePosition(distribution: Distribution, legs: readonly Leg[]): Valuation {
-  const total = { price: 0, delta: 0, gamma: 0, theta: 0, vega: 0 };
-  for (const leg of legs) {
-    assertFinite('quantity', leg.quantity);
-    const shareCount = leg.quantity * SHARES_PER_CONTRACT;
-    const { price, delta, gamma, theta, vega } = valueOption(distribution, leg);
-    total.price += shareCount * price;
-    total.delta += shareCount * delta;
-    total.gamma += shareCount * gamma;
-    total.theta += shareCount * theta;
-    total.vega += shareCount * vega;
-  }
-  return total;
-}
-
 function calculateGreatestCommonDivisor(first: number, second: number): number {
   return second === 0 ? Math.abs(first) : calculateGreatestCommonDivisor(second, first % second);
 }
@@ -108,7 +83,7 @@ export function pricePosition(distribution: Distribution, legs: readonly Leg[]):
   const premiums = roundPremiums(
     legs.map((leg) => ({
       ratio: leg.quantity / unitCount,
-      premium: valueOption(distribution, leg).price,
+      premium: valuePosition(distribution, [{ ...leg, quantity: 1 }]).price / SHARES_PER_CONTRACT,
     })),
   );
   const pricedLegs = legs.map((leg, index) => ({ ...leg, premium: getElement(premiums, index) }));

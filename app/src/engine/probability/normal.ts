@@ -1,8 +1,5 @@
 const SQRT_TWO_PI = Math.sqrt(2 * Math.PI);
 
-/** Beyond this distance from the mean, the tail probability underflows to 0. */
-const UNDERFLOW_DISTANCE = 39;
-
 export function calculateNormalDensity(x: number): number {
   'worklet';
   return Math.exp(-0.5 * x * x) / SQRT_TWO_PI;
@@ -25,10 +22,16 @@ export function calculateMillsRatio(x: number): number {
   return (SQRT_TWO_PI * numerator) / denominator;
 }
 
+/** The standard normal CDF at x, for a caller that already has the density at x. */
+export function calculateCdfFromDensity(x: number, density: number): number {
+  'worklet';
+  // Far from the mean the density underflows, and the Mills ratio's polynomials can overflow.
+  if (density === 0) return x > 0 ? 1 : 0;
+  return x > 0 ? 1 - density * calculateMillsRatio(x) : density * calculateMillsRatio(-x);
+}
+
 /** The standard normal CDF, with an absolute error below 1e-12. */
 export function calculateNormalCdf(x: number): number {
   'worklet';
-  const distance = Math.min(Math.abs(x), UNDERFLOW_DISTANCE);
-  const tailProbability = calculateNormalDensity(distance) * calculateMillsRatio(distance);
-  return x > 0 ? 1 - tailProbability : tailProbability;
+  return calculateCdfFromDensity(x, calculateNormalDensity(x));
 }

@@ -17,6 +17,8 @@ export async function getBoundingBox(locator: Locator) {
 
 /** Puts a finger down at `start` and keeps it there. Playwright's own touchscreen only taps. */
 export async function startTouch(page: Page, start: Point) {
+  // Chromium otherwise treats a drag to the right as its own back gesture and leaves the app.
+  await page.addStyleTag({ content: 'html, body { overscroll-behavior: none }' });
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   let position = start;

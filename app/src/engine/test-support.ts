@@ -1,6 +1,6 @@
 // Inputs shared by the engine's tests.
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addDays } from './calendar/dates';
 import { getTradingDayOnOrAfter } from './calendar/trading-days';

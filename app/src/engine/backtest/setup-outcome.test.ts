@@ -137,9 +137,10 @@ describe('calculateSetupOutcome', () => {
     expect(calculateSetupOutcome(PLAIN, createHistory(100).slice(1))).toBeNull();
   });
 
-  it('is null when the symbol did not trade between saving and settlement', () => {
+  it('is null when the symbol has no close after the save date within the horizon', () => {
     const closes = [
       { date: '2027-01-12', close: 99 },
+      { date: '2027-01-13', close: 100 },
       { date: '2027-03-01', close: 40 },
     ];
     expect(calculateSetupOutcome(PLAIN, closes)).toBeNull();

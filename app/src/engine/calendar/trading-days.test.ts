@@ -29,6 +29,10 @@ describe('isTradingDay', () => {
     expect(isTradingDay(date)).toBe(false);
   });
 
+  it.each(['2029-01-15', '2029-11-22'])('excludes %s, the earliest date of its holiday', (date) => {
+    expect(isTradingDay(date)).toBe(false);
+  });
+
   it('includes Juneteenth before 2022', () => {
     expect(isTradingDay('2021-06-18')).toBe(true);
   });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -74,6 +74,14 @@ describe('buildCreditSpread', () => {
       shortStrike: 98,
       credit: 0.18,
       probabilityOfProfit: expect.closeTo(0.856748, 6),
+    });
+  });
+
+  it('takes the probability of max loss at the expiration', () => {
+    const distribution = { ...DISTRIBUTION, days: 1 };
+    expect(buildSpread({ distribution, today: '2027-01-11', shortStrike: 103 })).toMatchObject({
+      longStrike: 98,
+      probabilityOfMaxLoss: expect.closeTo(0.164033, 5),
     });
   });
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { calculatePriceAtSigma, calculateProbabilityBetween } from '../probability/distribution';
@@ -173,6 +173,16 @@ describe('analyzePosition', () => {
 });
 
 describe('calculatePositionRisk', () => {
+  it('has a max profit of 0 when the cost exceeds the largest payoff', () => {
+    const position = { legs: [createCall(100, 1), createCall(105, -1)], cost: 600 };
+    expect(calculatePositionRisk(DISTRIBUTION, position).maxProfit).toBe(0);
+  });
+
+  it('always profits when the only breakeven is 0', () => {
+    const position = { legs: [createPut(1, -1)], cost: -100 };
+    expect(calculatePositionRisk(DISTRIBUTION, position).probabilityOfProfit).toBe(1);
+  });
+
   it('has a negative expected value when the cost exceeds the theoretical price', () => {
     const position = { legs: [createCall(100, 1)], cost: 300 };
     expect(calculatePositionRisk(DISTRIBUTION, position).expectedValue).toBe(-52.77);

@@ -83,7 +83,7 @@ export function isInRange(range: PriceRange, price: number): boolean {
   return price >= range.low && price <= range.high;
 }
 
-export function assertRange({ low, high }: PriceRange): void {
+function assertRange({ low, high }: PriceRange): void {
   assertPositive('range.low', low);
   assertPositive('range.high', high);
   if (low > high) {

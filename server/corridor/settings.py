@@ -1,5 +1,6 @@
 """Configuration from environment variables and the `.env` file."""
 
+import sys
 from typing import Annotated, Literal, Self, TypeVar
 
 from pydantic import (
@@ -12,6 +13,9 @@ from pydantic import (
     model_validator,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
+
+# On any other exit code, uvicorn restarts the failed worker forever.
+STARTUP_FAILURE_EXIT_CODE = 3
 
 QuoteFeed = Literal["delayed_sip", "iex", "sip"]
 HistoryFeed = Literal["iex", "sip"]
@@ -75,10 +79,11 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     try:
         return settings_class()
     except SettingsError as error:
-        raise SystemExit(f"Invalid settings. Expected JSON: {error}") from None
+        problems = [f"Expected JSON: {error}"]
     except ValidationError as error:
         problems = [
             " ".join([*(f"{str(name).upper()}:" for name in detail["loc"]), detail["msg"]])
             for detail in error.errors()
         ]
-        raise SystemExit(f"Invalid settings. {'; '.join(problems)}") from None
+    sys.stderr.write(f"Invalid settings. {'; '.join(problems)}\n")
+    sys.exit(STARTUP_FAILURE_EXIT_CODE)

@@ -1,4 +1,6 @@
 import re
+import subprocess
+import sys
 
 import pytest
 
@@ -33,15 +35,27 @@ def required_environment(request: pytest.FixtureRequest, monkeypatch: pytest.Mon
     ],
 )
 def test_invalid_variable_stops_start_up_with_its_name_and_no_secret(
-    monkeypatch: pytest.MonkeyPatch, name: str, value: str
+    monkeypatch: pytest.MonkeyPatch, capsys: pytest.CaptureFixture[str], name: str, value: str
 ) -> None:
     monkeypatch.setenv(name, value)
 
-    with pytest.raises(SystemExit, match=f"(?i){name}") as exit_info:
+    with pytest.raises(SystemExit):
         create_app()
 
-    assert "password-5e1f" not in str(exit_info.value)
-    assert "secret-key" not in str(exit_info.value)
+    message = capsys.readouterr().err
+    assert name in message.upper()
+    assert "password-5e1f" not in message
+    assert "secret-key" not in message
+
+
+@pytest.mark.usefixtures("empty_environment")
+def test_missing_variable_stops_uvicorn_with_several_workers() -> None:
+    command = [sys.executable, "-m", "uvicorn", "corridor.app:create_app", "--factory"]
+    command += ["--app-dir", str(SERVER_DIRECTORY), "--port", "0", "--workers", "2"]
+
+    result = subprocess.run(command, capture_output=True, text=True, timeout=60, check=False)
+
+    assert "DATABASE_URL" in result.stderr
 
 
 @pytest.mark.usefixtures("required_environment")

@@ -18,7 +18,7 @@ from tests.support.replies import THESIS
 
 PROMPT_TEXT = "my confidential forecast"
 CLIENT_ADDRESS = "203.0.113.77"
-# The options in docs/deployment.md, with fewer workers.
+# The options of the production command in docs/deployment.md.
 PRODUCTION_OPTIONS = ["--workers", "2", "--forwarded-allow-ips", "127.0.0.1", "--no-access-log"]
 
 

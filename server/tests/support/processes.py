@@ -2,6 +2,7 @@
 
 import json
 import os
+import random
 import socket
 import subprocess
 import sys
@@ -26,6 +27,8 @@ API_KEYS = {
 }
 # The upstream fails any request that holds this word, and quotes the request in its reply.
 FAILURE_TRIGGER = "FAIL"
+# Ten years of sessions.
+CLOSE_COUNT = 2520
 
 
 class UpstreamServer(ThreadingHTTPServer):
@@ -48,7 +51,9 @@ class _UpstreamHandler(BaseHTTPRequestHandler):
             self._send_json(200, replies.answer_snapshots(request).json())
         else:
             yesterday = datetime.now(UTC).date() - timedelta(days=1)
-            bars = replies.build_bars([500 + index % 97 / 4 for index in range(2520)], yesterday)
+            generator = random.Random(self.path)
+            closes = [round(generator.uniform(200, 600), 2) for _ in range(CLOSE_COUNT)]
+            bars = replies.build_bars(closes, yesterday)
             symbol = request.url.params["symbols"]
             self._send_json(200, replies.build_bars_page(bars, symbol=symbol))
 

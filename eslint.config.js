@@ -46,6 +46,9 @@ const productionZone = {
   message: 'Production code may not import dev/ or app/src/testing/.',
 };
 
+// The zones do not see through workspace package names.
+const workspacePattern = { regex: '^@corridor/', message: 'App code uses relative imports.' };
+
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'app/src/testing/**'];
 
 module.exports = defineConfig([
@@ -73,7 +76,10 @@ module.exports = defineConfig([
   {
     files: ['app/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    rules: { 'import/no-restricted-paths': ['error', { zones: [...layerZones, productionZone] }] },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, productionZone] }],
+      'no-restricted-imports': ['error', { patterns: [workspacePattern] }],
+    },
   },
   {
     files: ['app/src/engine/**'],
@@ -83,6 +89,7 @@ module.exports = defineConfig([
         'error',
         {
           patterns: [
+            workspacePattern,
             {
               regex: '^(@?react|@?expo|@shopify|axios|jotai|node:)',
               message: 'The engine is pure: it imports no React and does no I/O.',

@@ -1,0 +1,55 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TextColor } from '../../theme/colors';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { Touchable } from '../controls/Touchable';
+import { Row } from '../layout/Row';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface FigureRowProps {
+  label: string;
+  value: string;
+  color?: TextColor;
+  /** Makes the row a button that opens an explanation of the figure. */
+  onExplain?: () => void;
+}
+
+/** A label and a figure on one line, read as one element. */
+export function FigureRow({ label, value, color, onExplain }: FigureRowProps): ReactElement {
+  const accessibilityLabel = `${label}: ${value}`;
+  const content = (
+    <Row isSpread isWrapping>
+      <Row gap="xs">
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+        {onExplain && <Icon icon={Info} size={13} />}
+      </Row>
+      <Text variant="figure" color={color}>
+        {value}
+      </Text>
+    </Row>
+  );
+
+  return onExplain ? (
+    <Touchable
+      label={accessibilityLabel}
+      hint="Opens an explanation"
+      onPress={onExplain}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={accessibilityLabel} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

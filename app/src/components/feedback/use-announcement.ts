@@ -1,0 +1,7 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has a screen reader read `message` on mount and on change. iOS has no live regions. */
+export function useAnnouncement(message: string): void {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+
+import { radii, shadows, spacing } from '../../theme/metrics';
+import { useColors } from '../../theme/theme-context';
+
+/** The card surface, for a `Touchable` that looks like a card. */
+export function useCardStyle(): ViewStyle {
+  return {
+    gap: spacing.md,
+    padding: spacing.base,
+    borderRadius: radii.card,
+    boxShadow: shadows.card,
+    backgroundColor: useColors().card,
+  };
+}
+
+interface CardProps extends ViewProps {
+  /** Removes the gap and most vertical padding, for rows that have their own height. */
+  isList?: boolean;
+}
+
+export function Card({ isList = false, style, ...props }: CardProps): ReactElement {
+  const cardStyle = useCardStyle();
+  return (
+    <View
+      style={[cardStyle, isList && { gap: 0, paddingVertical: spacing.xs }, style]}
+      {...props}
+    />
+  );
+}

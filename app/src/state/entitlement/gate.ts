@@ -1,0 +1,19 @@
+import { atom } from 'jotai';
+
+import { isCommodity } from '../market-data/presets';
+import { isProAtom } from './entitlement';
+
+export type ProFeature = 'strategyDesk' | 'whatIfDesk' | 'prompt' | 'briefing';
+
+/** What the user asks to open. A feature always needs Pro; a symbol does unless it is a commodity. */
+export type AccessRequest = { feature: ProFeature } | { symbol: string };
+
+/** The only rule that decides what the free tier can open. */
+export const hasAccessAtom = atom((get) => {
+  const isPro = get(isProAtom);
+  return (request: AccessRequest): boolean =>
+    isPro || ('symbol' in request && isCommodity(request.symbol));
+});
+
+/** The action that the paywall interrupted, to run after a purchase. */
+export const interruptedActionAtom = atom<{ run: () => void } | null>(null);

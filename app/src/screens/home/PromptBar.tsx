@@ -1,0 +1,55 @@
+import { useAtomValue } from 'jotai';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Touchable } from '../../components/controls/Touchable';
+import { Icon } from '../../components/display/Icon';
+import { Pill } from '../../components/display/Pill';
+import { Text } from '../../components/display/Text';
+import { useProGate } from '../../features/gate/use-pro-gate';
+import { hasAccessAtom } from '../../state/entitlement/gate';
+import { radii, spacing } from '../../theme/metrics';
+import { useColors } from '../../theme/theme-context';
+import { PromptForm } from './PromptForm';
+
+const ACCESS_REQUEST = { feature: 'prompt' } as const;
+
+/** A bar that expands into the prompt form. */
+export function PromptBar(): ReactElement {
+  const colors = useColors();
+  const runWithAccess = useProGate();
+  const hasAccess = useAtomValue(hasAccessAtom)(ACCESS_REQUEST);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [text, setText] = useState('');
+
+  if (isExpanded && hasAccess) {
+    return <PromptForm text={text} onChangeText={setText} onClose={() => setIsExpanded(false)} />;
+  }
+  return (
+    <Touchable
+      label={hasAccess ? 'Ask a question' : 'Ask a question, needs Pro'}
+      onPress={() => runWithAccess(ACCESS_REQUEST, () => setIsExpanded(true))}
+      style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border }]}
+    >
+      <Icon icon={MessageSquareText} color="accent" size={18} />
+      <Text color="muted" numberOfLines={1} style={styles.placeholder}>
+        Ask: “SPY above 560 by Friday”
+      </Text>
+      {!hasAccess && <Pill label="PRO" tone="pro" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  placeholder: { flex: 1 },
+});

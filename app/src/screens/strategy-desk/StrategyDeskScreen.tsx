@@ -1,0 +1,113 @@
+import { useAtomValue } from 'jotai';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BoundaryCurve } from '../../components/charts/BoundaryCurve';
+import { Field } from '../../components/controls/Field';
+import { FieldError } from '../../components/controls/FieldError';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { Text } from '../../components/display/Text';
+import { Card } from '../../components/layout/Card';
+import { Divider } from '../../components/layout/Divider';
+import { Row } from '../../components/layout/Row';
+import { ScreenContent } from '../../components/layout/Screen';
+import { SPREAD_WIDTHS } from '../../engine/options/strikes';
+import { TermNote } from '../../features/glossary/TermNote';
+import { HorizonControl } from '../../features/model/HorizonControl';
+import { useModel } from '../../features/model/model-context';
+import { ModelBanner, ModelScreen } from '../../features/model/ModelScreen';
+import { ModelSubtitle } from '../../features/model/ModelSubtitle';
+import { useDefaultWidth } from '../../features/model/use-default-width';
+import { formatDollars } from '../../format/numbers';
+import type { ScreenProps } from '../../routes';
+import { spacing } from '../../theme/metrics';
+import { ContractsStepper, parseContracts } from './ContractsStepper';
+import { CreditSpreadCard } from './CreditSpreadCard';
+
+const WIDTH_OPTIONS = SPREAD_WIDTHS.map((value) => ({ value, label: formatDollars(value) }));
+const STRATEGIES = ['bullPut', 'bearCall'] as const;
+
+export function StrategyDeskScreen({
+  route: { params },
+}: ScreenProps<'StrategyDesk'>): ReactElement {
+  return (
+    <ModelScreen
+      symbol={params.symbol}
+      initialHorizonDays={params.horizonDays}
+      feature="strategyDesk"
+      title="Strategy Desk"
+      subtitle={<ModelSubtitle />}
+    >
+      <ScreenContent hasBottomInset>
+        <ModelBanner />
+        <Card>
+          <Curve />
+          <TermNote term="boundaries" text="Model odds: 90% for each level, 80% for both" />
+          <Divider />
+          <HorizonControl />
+        </Card>
+        <CreditSpreads />
+        <Text variant="caption" color="muted" align="center">
+          Premiums are theoretical and leave out fees, dividends and early assignment. Check them at
+          your broker.
+        </Text>
+      </ScreenContent>
+    </ModelScreen>
+  );
+}
+
+function Curve(): ReactElement {
+  return <BoundaryCurve distribution={useAtomValue(useModel().distributionAtom)} />;
+}
+
+function CreditSpreads(): ReactElement {
+  const [width, setWidth] = useState(useDefaultWidth());
+  const [contractsText, setContractsText] = useState('1');
+  // The spreads keep the last valid count while the text is invalid.
+  const [contracts, setContracts] = useState(1);
+  const parsedContracts = parseContracts(contractsText);
+
+  function changeContracts(text: string): void {
+    const result = parseContracts(text);
+    setContractsText(text);
+    if (result.isValid) setContracts(result.value);
+  }
+
+  return (
+    <>
+      <Row isWrapping gap="md" align="flex-start" style={styles.controls}>
+        <Field label="Width" style={styles.width}>
+          <SegmentedControl
+            label="Width"
+            options={WIDTH_OPTIONS}
+            value={width}
+            onChange={setWidth}
+          />
+        </Field>
+        <Field label="Contracts" style={styles.contracts}>
+          <ContractsStepper
+            text={contractsText}
+            contracts={contracts}
+            onChangeText={changeContracts}
+          />
+        </Field>
+      </Row>
+      {!parsedContracts.isValid && <FieldError message={parsedContracts.message} />}
+      {STRATEGIES.map((strategy) => (
+        <CreditSpreadCard
+          key={strategy}
+          strategy={strategy}
+          width={width}
+          contracts={contracts}
+          hasInvalidInput={!parsedContracts.isValid}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { rowGap: spacing.sm },
+  width: { flexGrow: 100, flexBasis: 200 },
+  contracts: { flexGrow: 1, flexBasis: 124 },
+});

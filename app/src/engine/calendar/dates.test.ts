@@ -2,7 +2,15 @@ import * as fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { dateArbitrary, PROPERTY_OPTIONS } from '../test-support';
-import { addDays, countDaysBetween, getNewYorkDate, getWeekday } from './dates';
+import {
+  addDays,
+  countDaysBetween,
+  getNewYorkDate,
+  getWeekday,
+  getWeekdayOnOrAfter,
+  FRIDAY,
+  MONDAY,
+} from './dates';
 
 describe('getNewYorkDate', () => {
   it.each([
@@ -42,6 +50,16 @@ describe('addDays', () => {
 
   it.each([NaN, 1.5])('rejects a dayCount of %s', (dayCount) => {
     expect(() => addDays('2027-01-13', dayCount)).toThrow('dayCount');
+  });
+});
+
+describe('getWeekdayOnOrAfter', () => {
+  it('keeps a date that is already that weekday', () => {
+    expect(getWeekdayOnOrAfter('2027-02-19', FRIDAY)).toBe('2027-02-19');
+  });
+
+  it('moves into the next week when the weekday has passed', () => {
+    expect(getWeekdayOnOrAfter('2027-02-19', MONDAY)).toBe('2027-02-22');
   });
 });
 

@@ -53,3 +53,7 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 export function getWeekday(date: string): number {
   return parseDate(date).getUTCDay();
 }
+
+export function getWeekdayOnOrAfter(date: string, weekday: number): string {
+  return addDays(date, (weekday - getWeekday(date) + DAYS_PER_WEEK) % DAYS_PER_WEEK);
+}

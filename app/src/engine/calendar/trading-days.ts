@@ -1,14 +1,18 @@
-import { addDays, DAYS_PER_WEEK, getWeekday, MONDAY, SATURDAY, SUNDAY, THURSDAY } from './dates';
+import {
+  addDays,
+  getWeekday,
+  getWeekdayOnOrAfter,
+  MONDAY,
+  SATURDAY,
+  SUNDAY,
+  THURSDAY,
+} from './dates';
 
 /** Full-day NYSE closures that follow no rule. */
 const UNSCHEDULED_CLOSURES = ['2018-12-05', '2025-01-09'];
 const FIRST_JUNETEENTH_YEAR = 2022;
 
 const holidaysByYear = new Map<number, ReadonlySet<string>>();
-
-function getWeekdayOnOrAfter(date: string, weekday: number): string {
-  return addDays(date, (weekday - getWeekday(date) + DAYS_PER_WEEK) % DAYS_PER_WEEK);
-}
 
 function getObservedDate(holiday: string): string {
   const weekday = getWeekday(holiday);

@@ -1,4 +1,4 @@
-import { addDays, DAYS_PER_WEEK, FRIDAY, getWeekday, MONDAY } from '../calendar/dates';
+import { addDays, DAYS_PER_WEEK, FRIDAY, getWeekdayOnOrAfter, MONDAY } from '../calendar/dates';
 import { getTradingDayOnOrAfter, getTradingDayOnOrBefore } from '../calendar/trading-days';
 
 const MONTHS_PER_YEAR = 12;
@@ -25,10 +25,6 @@ export function createValidDate(year: number, month: number, day: number): strin
 
 export function getMonthEnd(year: number, month: number): string {
   return createDate(year, month + 1, 0);
-}
-
-export function getWeekdayOnOrAfter(date: string, weekday: number): string {
-  return addDays(date, (weekday - getWeekday(date) + DAYS_PER_WEEK) % DAYS_PER_WEEK);
 }
 
 /** ordinal 1 is the month's first such weekday. */

@@ -1,4 +1,4 @@
-import { addDays, DAYS_PER_WEEK } from '../calendar/dates';
+import { addDays, DAYS_PER_WEEK, getWeekdayOnOrAfter } from '../calendar/dates';
 import {
   addTradingDays,
   findNextMonthlyDate,
@@ -6,7 +6,6 @@ import {
   getMonthEnd,
   getMonthlyExpiration,
   getWeekdayOfNextWeek,
-  getWeekdayOnOrAfter,
   getWeekEnd,
   getYear,
   getYearEnd,

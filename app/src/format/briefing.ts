@@ -34,7 +34,7 @@ const SPEECH_FORMATTERS: Formatters = {
     name?.replace('&', ' and ').replace('ETF', 'E T F').replace('-', ' ') ??
     [...symbol].join(' ').replace('.', 'class'),
   formatAmount(dollars) {
-    const totalCents = Math.round(dollars * 100);
+    const totalCents = Math.round(Number(dollars.toFixed(2)) * 100);
     const wholeDollars = Math.floor(totalCents / 100);
     const cents = totalCents % 100;
     const dollarText = `${wholeDollars} ${wholeDollars === 1 ? 'dollar' : 'dollars'}`;

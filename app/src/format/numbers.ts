@@ -52,7 +52,7 @@ export function formatDollars(amount: number): string {
 
 /** At most six characters below $100,000, for chart labels. */
 export function formatAxisPrice(price: number): string {
-  return formatDecimal(price, price < 1000 ? 2 : 0);
+  return formatDecimal(price, price < 999.995 ? 2 : 0);
 }
 
 export function formatPriceRange({ low, high }: PriceRange): string {

@@ -15,9 +15,21 @@ const NUMBER_PATTERNS = [
   { decimalSeparator: ',', pattern: /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?$/ },
 ];
 
+/** Maps Arabic digits and separators to ASCII, and removes units and group spaces. */
+function normalizeNumberText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .trim()
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/٫/g, '.')
+    .replace(/٬/g, ',')
+    .replace(/(\d)[\s'’](?=\d{3}(?!\d))/g, '$1')
+    .replace(/^([-−–+]?)(?:[\s$]|usd)+|(?:[\s$%]|usd)+$/gi, '$1');
+}
+
 /** The distinct values of `text` under the decimal point and the decimal comma conventions. */
 function listInterpretations(text: string): number[] {
-  const cleanText = text.normalize('NFKC').replace(/[\s$%'’]|usd/gi, '');
+  const cleanText = normalizeNumberText(text);
   const sign = /^[-−–]/.test(cleanText) ? -1 : 1;
   const digits = cleanText.replace(/^[-−–+]/, '');
   if (!/\d/.test(digits)) return [];
@@ -36,7 +48,10 @@ function listInterpretations(text: string): number[] {
  * or 1.25, whichever is within the limits; if both are, the entry is ambiguous.
  */
 export function parseNumber(text: string, limits: NumberLimits): ParseResult<number> {
-  const [value, alternativeValue] = listInterpretations(text).filter(
+  const interpretations = listInterpretations(text);
+  // A whole number is not typed with three decimals, so "1,000" is only 1000.
+  const candidates = limits.isInteger ? [Math.max(...interpretations)] : interpretations;
+  const [value, alternativeValue] = candidates.filter(
     (candidate) =>
       candidate >= limits.min &&
       candidate <= limits.max &&

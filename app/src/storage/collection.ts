@@ -6,6 +6,7 @@ const FORMAT_VERSION = 1;
 
 /** Values of one type, each under its own key. Methods reject if the device's storage fails. */
 export interface Collection<Value> {
+  listIds(): Promise<string[]>;
   /** Null if the value is absent or invalid. */
   read(id: string): Promise<Value | null>;
   /** Invalid values are counted and left in storage. */
@@ -26,11 +27,17 @@ export function createCollection<Value>(name: string, schema: z.ZodType<Value>):
     }
   }
 
+  async function listKeys(): Promise<string[]> {
+    return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  }
+
   return {
+    listIds: async () => (await listKeys()).map((key) => key.slice(keyPrefix.length)),
+
     read: async (id) => decodeValue(await AsyncStorage.getItem(keyPrefix + id)),
 
     async readAll() {
-      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+      const keys = await listKeys();
       const entries = await AsyncStorage.multiGet(keys);
       const values = entries.flatMap(([, json]) => decodeValue(json) ?? []);
       return { values, unreadableCount: keys.length - values.length };

@@ -36,7 +36,10 @@ function createHistoryCache(name: string, maxSymbolCount: number): HistoryCache 
 
   async function storeHistory(history: CachedHistory): Promise<void> {
     const storedSymbols = (await symbolsEntry.read()) ?? [];
-    const symbols = [...new Set([history.symbol, ...storedSymbols])];
+    // The ids include any history that an unreadable symbol list has lost.
+    const symbols = [
+      ...new Set([history.symbol, ...storedSymbols, ...(await collection.listIds())]),
+    ];
     await Promise.all(symbols.slice(maxSymbolCount).map(collection.remove));
     await symbolsEntry.write(symbols.slice(0, maxSymbolCount));
     await collection.write(history.symbol, history);

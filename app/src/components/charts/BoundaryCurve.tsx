@@ -12,8 +12,17 @@ import { useCurveGeometry } from './use-curve-geometry';
 
 const CURVE_HEIGHT = 88;
 
+interface BoundaryCurveProps {
+  distribution: Distribution;
+  /** The caption of the center tick. */
+  spotCaption?: string;
+}
+
 /** The curve with both 90% boundaries and the shaded area outside the expected move. */
-export function BoundaryCurve({ distribution }: { distribution: Distribution }): ReactElement {
+export function BoundaryCurve({
+  distribution,
+  spotCaption = 'Now',
+}: BoundaryCurveProps): ReactElement {
   const { geometry, onLayout } = useCurveGeometry(distribution, CURVE_HEIGHT);
   const expectedMove = calculateBand(distribution, 1);
   const { low, high } = calculateBand(distribution, BOUNDARY_SIGMA_COUNT);
@@ -36,7 +45,7 @@ export function BoundaryCurve({ distribution }: { distribution: Distribution }):
         markers={[low, high].map((price) => ({ price, label: 'Safety margin', tone: 'gain' }))}
         ticks={[
           { price: low, caption: '90% above', color: 'gain' },
-          { price: distribution.spot, caption: 'Now' },
+          { price: distribution.spot, caption: spotCaption },
           { price: high, caption: '90% below', color: 'gain' },
         ]}
       />

@@ -3,6 +3,10 @@ import { View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Line, Path, Rect } from 'react-native-svg';
 
 import { calculateProfitAtExpiration, type Position } from '../../engine/options/position';
+import {
+  calculateHorizonVolatility,
+  type Distribution,
+} from '../../engine/probability/distribution';
 import { formatStrike } from '../../format/numbers';
 import { useColors } from '../../theme/theme-context';
 import { AxisLabels } from './AxisLabels';
@@ -14,13 +18,12 @@ const INSET = 2;
 
 interface PayoffChartProps {
   position: Position;
-  spot: number;
-  /** Dollars of price shown beyond the outermost strike and spot. */
-  priceMargin: number;
+  /** The axis includes its spot, and extends one expected move beyond the strikes. */
+  distribution: Distribution;
 }
 
 /** Profit and loss at expiration. It is decorative: its parent states the figures as text. */
-export function PayoffChart({ position, spot, priceMargin }: PayoffChartProps): ReactElement {
+export function PayoffChart({ position, distribution }: PayoffChartProps): ReactElement {
   const colors = useColors();
   const clipId = useId();
   const { width, onLayout } = useChartWidth();
@@ -28,8 +31,13 @@ export function PayoffChart({ position, spot, priceMargin }: PayoffChartProps): 
   const strikes = [...new Set(position.legs.map((leg) => leg.strike))].sort(
     (first, second) => first - second,
   );
-  const minPrice = Math.max(0, Math.min(spot, ...strikes) - priceMargin);
-  const maxPrice = Math.max(spot, ...strikes) + priceMargin;
+  const { spot } = distribution;
+  const priceMargin = spot * calculateHorizonVolatility(distribution);
+  const minPrice = Math.max(
+    0,
+    Math.min(spot - priceMargin / 3, Math.min(...strikes) - priceMargin),
+  );
+  const maxPrice = Math.max(spot + priceMargin / 3, Math.max(...strikes) + priceMargin);
   // The payoff is linear between strikes.
   const vertices = [minPrice, ...strikes, maxPrice].map((price) => ({
     price,
@@ -63,7 +71,7 @@ export function PayoffChart({ position, spot, priceMargin }: PayoffChartProps): 
         </Defs>
         {sides.map(({ tone }) => (
           <G key={tone} clipPath={`url(#${clipId + tone})`}>
-            <Path d={`${path}V${zeroY}H0Z`} fill={colors.tint[tone]} />
+            <Path d={`${path}V${zeroY}H0Z`} fill={colors[tone]} opacity={0.16} />
             <Path
               d={path}
               stroke={colors[tone]}

@@ -43,7 +43,7 @@ export function DeletableCard(props: DeletableCardProps): ReactElement {
   const commitDistance = width * COMMIT_WIDTH_FRACTION;
   const offsetX = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
-  const actionStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, -offsetX.get() / 24) }));
+  const actionStyle = useAnimatedStyle(() => ({ width: Math.max(0, -offsetX.get() - spacing.sm) }));
 
   useLayoutEffect(() => offsetX.set(0), [recordId, offsetX]);
 
@@ -106,11 +106,14 @@ export function DeletableCard(props: DeletableCardProps): ReactElement {
 const styles = StyleSheet.create({
   action: {
     position: 'absolute',
-    inset: 1,
-    alignItems: 'flex-end',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    maxWidth: '100%',
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingRight: spacing.lg,
+    overflow: 'hidden',
     borderRadius: radii.card,
   },
-  actionContent: { alignItems: 'center', gap: spacing.xs },
+  actionContent: { width: 64, alignItems: 'center', gap: spacing.xs },
 });

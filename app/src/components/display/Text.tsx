@@ -5,8 +5,10 @@ import type { TextColor } from '../../theme/colors';
 import { useColors } from '../../theme/theme-context';
 import { typography, type TextVariant } from '../../theme/typography';
 
+export const MAX_FONT_SCALE = 2;
+
 /** The largest font scale of the text below a provider. */
-export const FontScaleLimitContext = createContext(2);
+export const FontScaleLimitContext = createContext(MAX_FONT_SCALE);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -24,7 +24,11 @@ export function Card({ isList = false, style, ...props }: CardProps): ReactEleme
   const cardStyle = useCardStyle();
   return (
     <View
-      style={[cardStyle, isList && { gap: 0, paddingVertical: spacing.xs }, style]}
+      style={[
+        cardStyle,
+        isList && { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.xs },
+        style,
+      ]}
       {...props}
     />
   );

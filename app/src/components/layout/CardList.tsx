@@ -3,11 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/metrics';
+import { useScrollEdge } from './use-scroll-edge';
 
 /** A virtualized list with the margins and gaps of `ScreenContent`. */
 export function CardList<Item>(props: FlashListProps<Item>): ReactElement {
+  const scrollEdgeProps = useScrollEdge();
   return (
     <FlashList
+      {...scrollEdgeProps}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Separator}
       keyboardShouldPersistTaps="handled"

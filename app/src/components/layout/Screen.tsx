@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -11,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/theme-context';
 import { FontScaleLimitContext } from '../display/Text';
+import { useScrollEdge } from './use-scroll-edge';
 
 /** A footer does not scroll, so it must leave room for the content. */
 const FOOTER_FONT_SCALE_LIMIT = 1.3;
@@ -19,10 +21,11 @@ const FOOTER_FONT_SCALE_LIMIT = 1.3;
 export function Screen({ children }: { children: ReactNode }): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  // Android draws edge to edge and does not resize for the keyboard, so both platforms pad.
+  // Android draws edge to edge and does not resize for the keyboard. On iOS, ScreenContent does.
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={Platform.OS === 'android'}
       style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
       {children}
@@ -41,8 +44,11 @@ export function ScreenContent({
   ...props
 }: ScreenContentProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const scrollEdgeProps = useScrollEdge();
   return (
     <ScrollView
+      {...scrollEdgeProps}
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={[

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -18,7 +19,7 @@ import { radii, shadows, spacing } from '../../theme/metrics';
 import { springs } from '../../theme/motion';
 import { useColors } from '../../theme/theme-context';
 import { IconButton } from '../controls/IconButton';
-import { Text } from '../display/Text';
+import { FontScaleLimitContext, MAX_FONT_SCALE, Text } from '../display/Text';
 import { Row } from './Row';
 
 const DISMISS_DISTANCE = 120;
@@ -52,7 +53,9 @@ export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement {
           behavior="padding"
           style={[styles.frame, { marginTop: insets.top + spacing.lg }]}
         >
-          <SheetPanel {...panelProps} />
+          <FontScaleLimitContext value={MAX_FONT_SCALE}>
+            <SheetPanel {...panelProps} />
+          </FontScaleLimitContext>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
@@ -66,6 +69,15 @@ function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'isVisible'>)
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   useEffect(() => offsetY.set(withSpring(0, springs.sheet)), [offsetY]);
+
+  // A sheet's field and its button come last, and the keyboard must not hide them.
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollView.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(8)
@@ -94,6 +106,7 @@ function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'isVisible'>)
         </View>
       </GestureDetector>
       <ScrollView
+        ref={scrollView}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.base }]}
       >

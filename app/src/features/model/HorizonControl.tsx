@@ -2,10 +2,9 @@ import { useAtom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/controls/Button';
 import { DaysSlider } from '../../components/controls/DaysSlider';
+import { Touchable } from '../../components/controls/Touchable';
 import { Text } from '../../components/display/Text';
-import { Row } from '../../components/layout/Row';
 import { addDays } from '../../engine/calendar/dates';
 import { getExpirationDate, getMatchingHorizonDays } from '../../engine/calendar/expiration';
 import { formatWeekdayDate } from '../../format/dates';
@@ -13,7 +12,10 @@ import { todayAtom } from '../../state/device';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { useModel } from './model-context';
 
-/** The horizon slider. It shows both dates when the horizon ends before or after the contract. */
+/**
+ * The horizon slider. It shows both dates when the horizon and the contract end on different days.
+ * Its height is constant, so nothing moves during a drag.
+ */
 export function HorizonControl(): ReactElement {
   const [days, setDays] = useAtom(useModel().horizonDaysAtom);
   const today = useAtomValue(todayAtom);
@@ -28,22 +30,38 @@ export function HorizonControl(): ReactElement {
         onChange={setDays}
         caption={`Expires ${formatWeekdayDate(expirationDate)}`}
       />
-      {/* The row is always present, so the content below does not jump during a drag. */}
-      <Row isSpread isWrapping style={styles.mismatch}>
+      <View style={styles.footer}>
         <Text variant="caption" color="muted">
           {horizonDate === expirationDate
-            ? 'The curve ends at expiration'
+            ? 'Curve ends at expiration'
             : `Curve ends ${formatWeekdayDate(horizonDate)}`}
         </Text>
         {matchingDays !== null && (
-          <Button variant="text" label="Match expiration" onPress={() => setDays(matchingDays)} />
+          <Touchable
+            label="Match expiration"
+            onPress={() => setDays(matchingDays)}
+            style={styles.match}
+          >
+            <Text variant="segment" color="accent" align="right">
+              Match expiration
+            </Text>
+          </Touchable>
         )}
-      </Row>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { marginBottom: -spacing.sm },
-  mismatch: { minHeight: MIN_TOUCH_SIZE, marginTop: -spacing.sm },
+  // The touch target extends into the padding of the card that ends with this control.
+  container: { marginBottom: -spacing.base },
+  footer: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: -spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  match: { minHeight: MIN_TOUCH_SIZE, flexShrink: 1, justifyContent: 'center' },
 });

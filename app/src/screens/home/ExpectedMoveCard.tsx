@@ -46,7 +46,7 @@ export function ExpectedMoveCard(): ReactElement {
   const maxMove = Math.max(...rows.map(({ move }) => move ?? 0.01)) * SCALE_MARGIN;
 
   return (
-    <Card isList style={styles.card}>
+    <Card style={styles.card}>
       <Row isSpread isWrapping align="baseline">
         <Text role="heading" variant="heading">
           Commodity radar
@@ -92,7 +92,7 @@ export function ExpectedMoveCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.base },
+  card: { gap: 0, paddingBottom: spacing.sm },
   row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   compactRow: { paddingVertical: 6 },
   label: { width: 68 },

@@ -62,7 +62,7 @@ export function PresetTile({
         {isLocked && <Icon icon={Lock} color="pro" size={15} />}
       </Row>
       {quote || hasFailed ? (
-        <Row align="flex-end">
+        <Row align="flex-end" gap="md">
           <View>
             <Text variant={isCommodity ? 'figureMedium' : 'figure'}>{price ?? '–'}</Text>
             <Text variant="figureSmall" color={getSignTone(quote?.changePct ?? 0)}>
@@ -80,14 +80,14 @@ export function PresetTile({
   );
 }
 
-/** The closes that HV30 uses, colored by their net change. */
+/** The closes that HV30 uses. The color is neutral because the figure beside it is one day's. */
 const TrendLine = memo(function TrendLine({ symbol }: { symbol: string }): ReactElement {
   const closes = useAtomValue(recentHistory.historyFamily(symbol))?.closes ?? [];
   const values = closes.slice(-HV30_CLOSE_COUNT).map(({ close }) => close);
-  const netChange = (values.at(-1) ?? 0) - (values[0] ?? 0);
+
   return (
     <View style={styles.trend}>
-      <Sparkline values={values} tone={getSignTone(netChange)} height={38} />
+      <Sparkline values={values} tone="accent" height={38} />
     </View>
   );
 });

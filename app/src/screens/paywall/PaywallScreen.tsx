@@ -56,7 +56,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
         <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
           {getHeadline(request)}
         </Text>
-        <BoundaryCurve distribution={EXAMPLE_DISTRIBUTION} />
+        <BoundaryCurve distribution={EXAMPLE_DISTRIBUTION} spotCaption="Example" />
         <FeatureList items={PRO_FEATURES} />
         <Text variant="caption" color="muted">
           Commodity curves, their track records and your saved records stay free without Pro.

@@ -8,7 +8,6 @@ import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
 import { getSetupPosition } from '../../engine/backtest/setup-outcome';
 import { calculatePositionRisk } from '../../engine/options/position';
-import { calculateBand } from '../../engine/probability/distribution';
 import { getSetupDistribution } from '../../features/setups/setup-display';
 import { formatDollars, formatPrice, formatProbability, formatSigned } from '../../format/numbers';
 import type { Setup } from '../../storage/setups';
@@ -19,7 +18,6 @@ export function PositionCard({ setup }: { setup: Setup }): ReactElement | null {
   if (!position || setup.pop === null || setup.maxLoss === null) return null;
   const distribution = getSetupDistribution(setup);
   const [breakeven] = calculatePositionRisk(distribution, position).breakevens;
-  const { low, high } = calculateBand(distribution, 1);
   const creditLabel = setup.isBrokerCredit ? 'Credit' : 'Est. credit';
   const probability = formatProbability(setup.pop);
 
@@ -38,11 +36,7 @@ export function PositionCard({ setup }: { setup: Setup }): ReactElement | null {
         </Text>
       </Row>
       <LegList legs={position.legs} expirationDate={setup.expirationDate} />
-      <PayoffChart
-        position={position}
-        spot={setup.spot}
-        priceMargin={setup.width ? 1.5 * setup.width : high - low}
-      />
+      <PayoffChart position={position} distribution={distribution} />
       <StatRow
         stats={[
           position.cost < 0

@@ -92,7 +92,7 @@ function SpreadFigures({
   spread: CreditSpread;
   editor: CreditSpreadEditor;
 }): ReactElement {
-  const { isBrokerCredit, boundaryStrike, spot } = editor;
+  const { isBrokerCredit, boundaryStrike } = editor;
   const side = spread.strategy === 'bullPut' ? 'above' : 'below';
   const probability = formatProbability(spread.probabilityOfProfit);
   // Theoretical leg premiums would not add up to the broker's credit.
@@ -137,7 +137,7 @@ function SpreadFigures({
           Your short strike is not the 90% strike of {formatDollars(boundaryStrike)}.
         </Text>
       )}
-      <PayoffChart position={spread} spot={spot} priceMargin={1.5 * spread.width} />
+      <PayoffChart position={spread} distribution={spread.expirationDistribution} />
       <StatRow
         stats={[
           {

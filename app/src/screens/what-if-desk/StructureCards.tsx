@@ -7,7 +7,6 @@ import { LegList } from '../../components/display/LegList';
 import { Text } from '../../components/display/Text';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
-import { calculateBand } from '../../engine/probability/distribution';
 import { SaveSetupButton } from '../../features/setups/SaveSetupButton';
 import { formatDollars } from '../../format/numbers';
 import { createOptionStructure, createTargetStructure } from '../../state/setups/create-setup';
@@ -29,7 +28,7 @@ export function StructureCards({ atoms }: { atoms: ThesisAtoms }): ReactElement 
 
   const { scenario, expirationDate, expirationDistribution } = analysis;
   const position = analysis[kind];
-  const { low, high } = calculateBand(expirationDistribution, 1);
+
   const target = createTargetStructure(
     scenario.type === 'inRange'
       ? { type: 'range', range: scenario.range }
@@ -52,11 +51,7 @@ export function StructureCards({ atoms }: { atoms: ThesisAtoms }): ReactElement 
               </Text>
             </Row>
             <LegList legs={position.legs} expirationDate={expirationDate} />
-            <PayoffChart
-              position={position}
-              spot={expirationDistribution.spot}
-              priceMargin={(high - low) * (kind === 'spread' ? 0.3 : 1)}
-            />
+            <PayoffChart position={position} distribution={expirationDistribution} />
             <GreekTiles greeks={position.greeks} />
             {kind !== 'spread' && (
               <Row>

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -29,4 +31,35 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+// The preset's mock returns the same bytes on each call, which would give every record one id.
+jest.mock('expo-crypto', () => ({
+  getRandomBytes: (byteCount: number) => jest.requireActual('node:crypto').randomBytes(byteCount),
+}));
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  selectionAsync: jest.fn(async () => undefined),
+  impactAsync: jest.fn(async () => undefined),
+  notificationAsync: jest.fn(async () => undefined),
+}));
+
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => '/cache/card.png') }));
+
 setUpTests();
+
+const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
+
+const consoleMessages: unknown[][] = [];
+
+beforeEach(async () => {
+  for (const method of ['error', 'warn'] as const) {
+    jest.spyOn(console, method).mockImplementation((...args) => consoleMessages.push(args));
+  }
+  await AsyncStorage.clear();
+});
+
+// Any console error or warning fails the test that caused it.
+afterEach(() => expect(consoleMessages.splice(0)).toEqual([]));

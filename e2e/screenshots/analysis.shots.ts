@@ -80,7 +80,7 @@ test('prompt', async ({ page }) => {
   await goBack(page);
 
   await submitPrompt(page, CANNED_PROMPTS.percentMove);
-  await expect(page.getByText(/^settles above/)).toBeVisible();
+  await expect(page.getByText(/^settles below/)).toBeVisible();
   await captureScreenshot(page, 'prompt-target');
   await setHorizon(page, 1);
   await captureScreenshot(page, 'prompt-target-outside');

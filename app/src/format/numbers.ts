@@ -80,6 +80,11 @@ export function formatCount(count: number, noun: string): string {
   return `${formatDecimal(count, 0)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** "1,660 of 1,944" */
+export function formatRatio(count: number, totalCount: number): string {
+  return `${formatDecimal(count, 0)} of ${formatDecimal(totalCount, 0)}`;
+}
+
 /** The text of a number field: no grouping and no trailing zeros. */
 export function formatInputNumber(value: number): string {
   return String(Number(value.toFixed(4))).replace('.', DECIMAL_SEPARATOR);

@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
   },
   fieldWithAccessory: { paddingRight: 0 },
   input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, padding: 0, fontSize: 15 },
-  multilineInput: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  multilineInput: { minHeight: 124, paddingVertical: spacing.md, textAlignVertical: 'top' },
   affix: { flexShrink: 0 },
 });

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TextColor } from '../../theme/colors';
-import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { useCompactLayout } from '../../theme/use-compact-layout';
 import { Touchable } from '../controls/Touchable';
 import { Row } from '../layout/Row';
 import { Icon } from './Icon';
@@ -20,15 +21,16 @@ interface FigureRowProps {
 /** A label and a figure on one line, read as one element. */
 export function FigureRow({ label, value, color, onExplain }: FigureRowProps): ReactElement {
   const accessibilityLabel = `${label}: ${value}`;
+  const variant = useCompactLayout() ? 'figureSmall' : 'figure';
   const content = (
     <Row isSpread isWrapping>
-      <Row gap="xs">
+      <Row gap="xs" style={styles.label}>
         <Text variant="caption" color="muted">
           {label}
         </Text>
         {onExplain && <Icon icon={Info} size={13} />}
       </Row>
-      <Text variant="figure" color={color}>
+      <Text variant={variant} color={color}>
         {value}
       </Text>
     </Row>
@@ -51,5 +53,6 @@ export function FigureRow({ label, value, color, onExplain }: FigureRowProps): R
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: spacing.xs },
+  label: { flexGrow: 1, flexBasis: 96 },
 });

@@ -17,7 +17,7 @@ interface LegListProps {
 }
 
 export function LegList({ legs, expirationDate }: LegListProps): ReactElement {
-  const variant = useCompactLayout() ? 'figureSmall' : 'figure';
+  const isCompact = useCompactLayout();
   return (
     <View style={styles.list}>
       {legs.map(({ quantity, strike, optionType, premium }, index) => {
@@ -30,9 +30,9 @@ export function LegList({ legs, expirationDate }: LegListProps): ReactElement {
             <View style={styles.side}>
               <Pill label={side.toUpperCase()} tone={quantity < 0 ? 'loss' : 'gain'} />
             </View>
-            <Text variant={variant} style={styles.description}>
+            <Text variant={isCompact ? 'caption' : 'figure'} style={styles.description}>
               {terms}{' '}
-              <Text variant={variant} style={styles.option}>
+              <Text variant={isCompact ? 'segment' : 'figure'} style={!isCompact && styles.option}>
                 {option}
               </Text>
             </Text>

@@ -6,12 +6,17 @@ import { Text } from './Text';
 interface OddsProps {
   probability: string;
   description: string;
-  /** The leading figure of a card is large and left-aligned; any other is right-aligned. */
+  /** The large figure of a card. */
   isLeading?: boolean;
+  align?: 'left' | 'right';
 }
 
-export function Odds({ probability, description, isLeading = false }: OddsProps): ReactElement {
-  const align = isLeading ? 'left' : 'right';
+export function Odds({
+  probability,
+  description,
+  isLeading = false,
+  align = isLeading ? 'left' : 'right',
+}: OddsProps): ReactElement {
   return (
     <View
       accessible

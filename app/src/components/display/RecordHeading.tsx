@@ -19,23 +19,23 @@ export function RecordHeading({
   accessory,
 }: RecordHeadingProps): ReactElement {
   return (
-    <Row align="flex-start">
-      <View style={styles.text}>
-        <Row isWrapping align="baseline" gap="sm">
+    <View>
+      <Row align="flex-start">
+        <Row isWrapping align="baseline" style={styles.title}>
           <Text variant="heading">{symbol}</Text>
           <Text variant="detail" color="muted">
             {description}
           </Text>
         </Row>
-        <Text variant="caption" color="muted">
-          {caption}
-        </Text>
-      </View>
-      {accessory}
-    </Row>
+        {accessory}
+      </Row>
+      <Text variant="caption" color="muted">
+        {caption}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, gap: 2 },
+  title: { flex: 1 },
 });

@@ -32,9 +32,10 @@ export function Banner({
       <Text variant="caption" color={tone} style={styles.message}>
         {title && (
           <Text variant="segment" color={tone}>
-            {title}{' '}
+            {title}
           </Text>
         )}
+        {title && (title.endsWith('.') ? ' ' : ' · ')}
         {message}
       </Text>
       {action && (

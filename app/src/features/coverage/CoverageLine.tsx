@@ -9,6 +9,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/display/Icon';
 import { Text } from '../../components/display/Text';
 import { MIN_WINDOW_COUNT } from '../../engine/backtest/historical-coverage';
+import { formatRatio } from '../../format/numbers';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { useModel } from '../model/model-context';
 import { useCoverage } from './use-coverage';
@@ -37,7 +38,7 @@ export const CoverageLine = memo(function CoverageLine({ count }: CoverageLinePr
       return `Too few past ${days}-day windows for a track record.`;
     }
     const subject = `${isHv30 ? 'The' : 'On HV30, the'} ${SUBJECTS[count]}`;
-    return `${subject} held in ${coverage[count]} of ${coverage.windowCount} past ${days}-day windows`;
+    return `${subject} held in ${formatRatio(coverage[count], coverage.windowCount)} past ${days}-day windows`;
   }
 
   const sentence = describeCoverage();

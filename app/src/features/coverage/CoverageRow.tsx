@@ -5,7 +5,7 @@ import { RangeBar } from '../../components/charts/RangeBar';
 import { Text } from '../../components/display/Text';
 import { Row } from '../../components/layout/Row';
 import { calculateWilsonInterval } from '../../engine/backtest/wilson-interval';
-import { formatDecimal, formatPercent } from '../../format/numbers';
+import { formatDecimal, formatPercent, formatRatio } from '../../format/numbers';
 import { useColors } from '../../theme/theme-context';
 
 const RATE_DOMAIN = { low: 0.4, high: 1 };
@@ -27,6 +27,7 @@ export function CoverageRow({
   const colors = useColors();
   const rate = heldCount / windowCount;
   const interval = calculateWilsonInterval(heldCount, windowCount);
+  const ratioText = formatRatio(heldCount, windowCount);
   const rateText = formatPercent(rate, 0);
   const nominalText = formatPercent(nominalRate, 0);
   const intervalText = `${formatDecimal(interval.low * 100, 0)}–${formatPercent(interval.high, 0)}`;
@@ -34,14 +35,14 @@ export function CoverageRow({
   return (
     <View
       accessible
-      aria-label={`${label}: ${heldCount} of ${windowCount}, ${rateText}, likely ${intervalText}. Model ${nominalText}`}
+      aria-label={`${label}: ${ratioText}, ${rateText}, likely ${intervalText}. Model ${nominalText}`}
     >
       <Row isSpread align="baseline">
         <Text variant="segment">
           {label}
           <Text variant="micro" color="muted">
             {'  '}
-            {heldCount} of {windowCount}
+            {ratioText}
           </Text>
         </Text>
         <Text variant="figureSmall" style={styles.fixed}>

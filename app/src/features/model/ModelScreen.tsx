@@ -12,6 +12,7 @@ import {
   marketStatusFamily,
   type MarketProblem,
 } from '../../state/market-data/market-status';
+import { getSymbolName } from '../../state/market-data/presets';
 import { createModelAtoms } from '../../state/model/model-atoms';
 import { AccessGuard } from '../gate/AccessGuard';
 import { FreshnessBanner } from '../market-data/FreshnessBanner';
@@ -29,7 +30,7 @@ interface ModelScreenProps {
   feature?: ProFeature;
   title: string;
   /** `subtitle`, `headerAccessory` and `children` mount only when the model is ready. */
-  subtitle: ReactNode;
+  subtitle?: ReactNode;
   headerAccessory?: ReactNode;
   children: ReactNode;
 }
@@ -52,7 +53,7 @@ export function ModelScreen(props: ModelScreenProps): ReactElement {
       <Screen>
         <StackHeader
           title={props.title}
-          subtitle={isReady ? props.subtitle : ' '}
+          subtitle={(isReady && props.subtitle) || getSymbolName(symbol)}
           accessory={isReady && props.headerAccessory}
         />
         <AccessGuard request={feature ? { feature } : { symbol }}>

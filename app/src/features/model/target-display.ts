@@ -30,7 +30,7 @@ interface TargetOdds {
   description: string;
 }
 
-/** The odds of the target and of its complement, which sum to 100%. */
+/** The odds of settling in a range or beyond a level, then the complement. They sum to 100%. */
 export function describeTargetOdds(
   target: PriceTarget,
   distribution: Distribution,
@@ -44,9 +44,11 @@ export function describeTargetOdds(
     ];
   }
   const probability = calculateProbabilityAbove(distribution, target.level);
-  const level = formatDollars(target.level);
+  const above = { probability: formatProbability(probability), description: 'settles above' };
+  const below = { probability: formatComplement(probability), description: 'settles below' };
+  const [beyond, within] = target.level < distribution.spot ? [below, above] : [above, below];
   return [
-    { probability: formatProbability(probability), description: `settles above ${level}` },
-    { probability: formatComplement(probability), description: 'settles below' },
+    { ...beyond, description: `${beyond.description} ${formatDollars(target.level)}` },
+    within,
   ];
 }

@@ -20,7 +20,7 @@ import { createTargetStructure } from '../../state/setups/create-setup';
 import { BriefingButton } from './BriefingButton';
 import { DeskLinks } from './DeskLinks';
 import { QuietMarketBanner } from './QuietMarketBanner';
-import { QuotePrice, QuoteSubtitle } from './QuoteHeader';
+import { QuotePrice } from './QuotePrice';
 import { ShareButton } from './ShareButton';
 import { TargetCard } from './TargetCard';
 import { VolatilityBadge } from './VolatilityBadge';
@@ -31,7 +31,7 @@ export function AnalysisScreen({ route: { params } }: ScreenProps<'Analysis'>): 
       symbol={params.symbol}
       initialHorizonDays={params.horizonDays}
       title={params.symbol}
-      subtitle={<QuoteSubtitle />}
+
       headerAccessory={<VolatilityBadge />}
     >
       <Analysis {...params} />

@@ -6,7 +6,7 @@ import { Banner } from '../../components/feedback/Banner';
 import { MIN_WINDOW_COUNT, type CoverageCounts } from '../../engine/backtest/historical-coverage';
 import { useCoverage } from '../../features/coverage/use-coverage';
 import { useModel } from '../../features/model/model-context';
-import { formatPercent } from '../../format/numbers';
+import { formatPercent, formatRatio } from '../../format/numbers';
 import { useVolatilityContext } from './use-volatility-context';
 
 function describeQuietStarts(
@@ -14,7 +14,7 @@ function describeQuietStarts(
   days: number,
 ): string {
   if (windowCount === 0) return `No past ${days}-day window started this quiet.`;
-  const record = `After starts this quiet, both 90% boundaries held in ${insideBothCount} of ${windowCount} past ${days}-day windows`;
+  const record = `After starts this quiet, both 90% boundaries held in ${formatRatio(insideBothCount, windowCount)} past ${days}-day windows`;
   if (windowCount < MIN_WINDOW_COUNT) return `${record}, too few to judge.`;
   return `${record} (${formatPercent(insideBothCount / windowCount, 0)}; the model says 80%).`;
 }

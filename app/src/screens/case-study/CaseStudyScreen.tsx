@@ -17,7 +17,6 @@ import { CaseStudyFigures } from '../../features/case-studies/CaseStudyFigures';
 import { TermNote } from '../../features/glossary/TermNote';
 import { StackHeader } from '../../features/navigation/StackHeader';
 import { formatFullDate } from '../../format/dates';
-import { getSignTone } from '../../theme/tones';
 import { formatChangePercent, formatCount, formatPriceRange } from '../../format/numbers';
 import type { ScreenProps } from '../../routes';
 import { caseStudies, deleteCaseStudyAtom } from '../../state/case-studies/case-studies';
@@ -54,7 +53,7 @@ export function CaseStudyScreen({ route, navigation }: ScreenProps<'CaseStudy'>)
           <View accessible>
             <Text
               variant="figureHero"
-              color={getSignTone(changePercent)}
+
               maxFontSizeMultiplier={1.5}
             >
               {formatChangePercent(changePercent)}
@@ -78,7 +77,7 @@ export function CaseStudyScreen({ route, navigation }: ScreenProps<'CaseStudy'>)
             isHeld={caseStudy.held90}
           />
           <Divider />
-          <TermNote term="boundaries" text="Model odds: 90% for each boundary, 80% for both" />
+          <TermNote term="boundaries" text="Model odds: 90% each, 80% for both" />
         </Card>
         <Text variant="caption" color="muted" align="center">
           The forecast uses only closes up to {formatFullDate(caseStudy.startDate)}. Prices are

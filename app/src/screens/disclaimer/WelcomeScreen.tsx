@@ -24,7 +24,7 @@ export function WelcomeScreen(): ReactElement {
         </View>
         <View style={styles.titles}>
           <Text role="heading" variant="display">
-            Corridor shows odds,{'\n'}not outcomes
+            Corridor shows odds, not&nbsp;outcomes
           </Text>
           <Text color="muted">Please read this before you start.</Text>
         </View>

@@ -11,6 +11,7 @@ import { useProGate } from '../../features/gate/use-pro-gate';
 import { hasAccessAtom } from '../../state/entitlement/gate';
 import { radii, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/theme-context';
+import { useCompactLayout } from '../../theme/use-compact-layout';
 import { PromptForm } from './PromptForm';
 
 const ACCESS_REQUEST = { feature: 'prompt' } as const;
@@ -18,6 +19,7 @@ const ACCESS_REQUEST = { feature: 'prompt' } as const;
 /** A bar that expands into the prompt form. */
 export function PromptBar(): ReactElement {
   const colors = useColors();
+  const isCompact = useCompactLayout();
   const runWithAccess = useProGate();
   const hasAccess = useAtomValue(hasAccessAtom)(ACCESS_REQUEST);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -34,7 +36,7 @@ export function PromptBar(): ReactElement {
     >
       <Icon icon={MessageSquareText} color="accent" size={18} />
       <Text color="muted" numberOfLines={1} style={styles.placeholder}>
-        Ask: “SPY above 560 by Friday”
+        {isCompact ? 'Ask a question' : 'Ask: “SPY down 2% by Friday”'}
       </Text>
       {!hasAccess && <Pill label="PRO" tone="pro" />}
     </Touchable>

@@ -1,7 +1,8 @@
-import { useAtomValue } from 'jotai';
+import { useFocusEffect } from '@react-navigation/native';
+import { useAtomValue, useStore } from 'jotai';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { IconButton } from '../../components/controls/IconButton';
@@ -21,12 +22,24 @@ function listMatchingPresets(text: string): string[] {
 }
 
 export function SymbolSearch(): ReactElement {
+  const store = useStore();
   const openSymbol = useOpenSymbol();
   const recentSymbols = useAtomValue(recentSymbolsAtom);
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const hasText = text.trim() !== '';
   const suggestions = hasText ? listMatchingPresets(text) : recentSymbols;
+
+  // On return, text that opened an analysis is cleared. A misspelled symbol stays for editing.
+  useFocusEffect(
+    useCallback(() => {
+      const [lastSymbol] = store.get(recentSymbolsAtom);
+      setText((currentText) => {
+        const result = parseSymbolQuery(currentText);
+        return result.isValid && result.value === lastSymbol ? '' : currentText;
+      });
+    }, [store]),
+  );
 
   function selectSymbol(symbol: string): void {
     Keyboard.dismiss();
@@ -72,7 +85,13 @@ export function SymbolSearch(): ReactElement {
       />
       {suggestions.length > 0 && (
         <View style={{ marginTop: spacing.xs, marginBottom: -spacing.sm }}>
-          <SymbolChips symbols={suggestions} onSelect={selectSymbol} />
+          <SymbolChips
+            symbols={suggestions}
+            onSelect={(symbol) => {
+              setText('');
+              selectSymbol(symbol);
+            }}
+          />
         </View>
       )}
     </View>

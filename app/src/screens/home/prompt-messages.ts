@@ -10,7 +10,7 @@ export function describePromptRefusal(
     case 'tooLong':
       return `Keep the question to ${MAX_PROMPT_LENGTH} characters.`;
     case 'unrecognized':
-      return 'Corridor could not read that. Name a symbol, a price and a time span, as in “SPY above 560 by Friday”.';
+      return 'Corridor could not read that. Name a symbol, a price and a time span, as in “SPY down 2% by Friday”.';
     case 'missingSymbol':
       return 'Which symbol? Add one, such as SPY or corn.';
     case 'horizonOutOfRange': {

@@ -42,7 +42,7 @@ export function StrategyDeskScreen({
         <ModelBanner />
         <Card>
           <Curve />
-          <TermNote term="boundaries" text="Model odds: 90% for each level, 80% for both" />
+          <TermNote term="boundaries" text="Model odds: 90% each, 80% for both" />
           <Divider />
           <HorizonControl />
         </Card>

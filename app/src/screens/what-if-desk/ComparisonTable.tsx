@@ -8,6 +8,7 @@ import { Row } from '../../components/layout/Row';
 import type { ScenarioAnalysis, ScenarioPosition } from '../../engine/options/scenario';
 import { formatShortDate } from '../../format/dates';
 import { getSignTone } from '../../theme/tones';
+import { useCompactLayout } from '../../theme/use-compact-layout';
 import { formatDollars, formatProbability, formatSigned } from '../../format/numbers';
 import type { TextColor } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
@@ -30,6 +31,7 @@ interface ComparisonTableProps {
 }
 
 export function ComparisonTable({ analysis, selectedKind }: ComparisonTableProps): ReactElement {
+  const labelStyle = useCompactLayout() ? styles.stackedLabel : styles.label;
   const rows: TableRow[] = [
     { label: 'Cost', formatCell: formatCost },
     { label: 'Max loss', formatCell: ({ maxLoss }) => formatMaxLoss(maxLoss) },
@@ -55,8 +57,9 @@ export function ComparisonTable({ analysis, selectedKind }: ComparisonTableProps
         </Text>
       </Row>
       <FontScaleLimitContext value={1.3}>
-        <Row aria-hidden gap="xs">
-          <View style={styles.label} />
+        <Row aria-hidden isWrapping gap="xs">
+          {' '}
+          <View style={labelStyle} />
           {STRUCTURE_OPTIONS.map(({ value, label }) => (
             <Text
               key={value}
@@ -82,8 +85,9 @@ export function ComparisonTable({ analysis, selectedKind }: ComparisonTableProps
           return (
             <View key={label} accessible aria-label={`${label}: ${summary}`} style={styles.row}>
               <Divider />
-              <Row gap="xs">
-                <Text variant="caption" color="muted" style={styles.label}>
+              <Row isWrapping gap="xs">
+                {' '}
+                <Text variant="caption" color="muted" style={labelStyle}>
                   {label}
                 </Text>
                 {cells.map(({ column, text, color }) => (
@@ -109,5 +113,6 @@ export function ComparisonTable({ analysis, selectedKind }: ComparisonTableProps
 const styles = StyleSheet.create({
   row: { gap: spacing.md },
   label: { flex: 1.35 },
+  stackedLabel: { width: '100%' },
   cell: { flex: 1.1 },
 });

@@ -57,6 +57,7 @@ export function ScenarioCard({ atoms }: { atoms: ThesisAtoms }): ReactElement {
 function ScenarioOdds({ atoms }: { atoms: ThesisAtoms }): ReactElement {
   const distribution = useAtomValue(useModel().distributionAtom);
   const analysis = useAtomValue(atoms.analysisAtom);
+  const isRange = analysis?.scenario.type === 'inRange';
 
   return (
     <>
@@ -67,10 +68,11 @@ function ScenarioOdds({ atoms }: { atoms: ThesisAtoms }): ReactElement {
             probability={formatProbability(analysis.probability)}
             description={`settles ${describeScenario(analysis.scenario)}`}
           />
-          <Row gap="base">
-            {listScenarioLevels(analysis.scenario).map((level) => (
+          <Row isSpread style={isRange && styles.edges}>
+            {listScenarioLevels(analysis.scenario).map((level, index) => (
               <Odds
                 key={level}
+                align={isRange && index === 0 ? 'left' : 'right'}
                 probability={formatProbability(calculateTouchProbability(distribution, level))}
                 description={`touches ${formatDollars(level)}`}
               />
@@ -95,5 +97,6 @@ function ScenarioOdds({ atoms }: { atoms: ThesisAtoms }): ReactElement {
 
 const styles = StyleSheet.create({
   odds: { rowGap: spacing.sm },
+  edges: { width: '100%' },
   placeholder: { minHeight: 77, justifyContent: 'center' },
 });

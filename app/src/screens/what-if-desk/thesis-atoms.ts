@@ -16,7 +16,7 @@ import {
   calculateSigmaAtPrice,
   type Distribution,
 } from '../../engine/probability/distribution';
-import { formatInputNumber } from '../../format/numbers';
+import { formatStrike } from '../../format/numbers';
 import { parseNumber } from '../../format/parse-number';
 import { todayAtom } from '../../state/device';
 import type { ModelAtoms } from '../../state/model/model-atoms';
@@ -77,8 +77,8 @@ export function createThesisAtoms(
   const initial = getInitialThesis(initialDistribution, target);
   const typeAtom = atom(initial.type);
   const textsAtom = atom({
-    support: formatInputNumber(initial.support),
-    resistance: formatInputNumber(initial.resistance),
+    support: formatStrike(initial.support),
+    resistance: formatStrike(initial.resistance),
   });
 
   const thesisAtom = atom((get): Thesis => {

@@ -15,7 +15,6 @@ import {
   formatSigned,
 } from '../../format/numbers';
 import { todayAtom } from '../../state/device';
-import { getSymbolName } from '../../state/market-data/presets';
 import { quoteFamily, quoteFiguresFamily } from '../../state/market-data/quotes';
 import { spacing } from '../../theme/metrics';
 
@@ -27,10 +26,6 @@ const quoteTimeFamily = atomFamily((symbol: string) =>
     return quote.delayMinutes > 0 ? `${time} · ${quote.delayMinutes} min delay` : time;
   }),
 );
-
-export function QuoteSubtitle(): string {
-  return getSymbolName(useModel().symbol) ?? 'US stock or ETF';
-}
 
 export function QuotePrice(): ReactElement | null {
   const { symbol } = useModel();

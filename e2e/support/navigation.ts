@@ -31,6 +31,12 @@ export async function openAnalysis(page: Page, symbol: string): Promise<void> {
   await expect(page.getByTestId('readout-strike')).toHaveValue(/^\$/);
 }
 
+/** Opens a desk from Analysis and waits for it. */
+export async function openDesk(page: Page, name: 'Strategy Desk' | 'What-If Desk'): Promise<void> {
+  await getButton(page, name).click();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
 /** Submits a prompt on Home. */
 export async function submitPrompt(page: Page, text: string): Promise<void> {
   await getButton(page, 'Ask a question').click();
@@ -48,4 +54,10 @@ export async function saveSetup(
   await page.getByRole('textbox', { name: 'Note (optional)' }).fill(note);
   await getButton(page, 'Save').click();
   await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Opens the broker's price on a spread's card and types the credit per share. */
+export async function enterBrokerCredit(spread: Locator, credit: string): Promise<void> {
+  await getButton(spread, /broker’s price/).click();
+  await spread.getByRole('textbox', { name: 'Credit per share' }).fill(credit);
 }

@@ -48,3 +48,10 @@ export async function dragTouch(page: Page, start: Point, end: Point): Promise<v
   await touch.moveTo(end);
   await touch.release();
 }
+
+/** Drags from the right edge of `locator` to the left by `distance` pixels. */
+export async function swipeLeft(locator: Locator, distance: number): Promise<void> {
+  const box = await getBoundingBox(locator);
+  const start = { x: box.x + box.width - 20, y: box.y + box.height / 2 };
+  await dragTouch(locator.page(), start, { ...start, x: start.x - distance });
+}

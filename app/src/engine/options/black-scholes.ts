@@ -1,4 +1,4 @@
-import { assertFinite, assertPositive } from '../preconditions';
+import { assertFinite, assertPositive, getElement } from '../preconditions';
 import {
   calculateHorizonVolatility,
   DAYS_PER_YEAR,
@@ -48,20 +48,25 @@ export function valuePosition(distribution: Distribution, legs: readonly Leg[]):
   let delta = 0; // Σ shares * ±N(±d1)
   let strikeSum = 0; // Σ shares * ±N(±d2) * strike / forward
   let densitySum = 0; // Σ shares * φ(d1)
-  for (const { optionType, strike, quantity } of legs) {
+  // An interpreter runs an indexed loop much faster than an iterator.
+  for (let index = 0; index < legs.length; index++) {
+    const { optionType, strike, quantity } = getElement(legs, index);
     assertPositive('strike', strike);
     assertFinite('quantity', quantity);
+    const isCall = optionType === 'call';
     const shareCount = quantity * SHARES_PER_CONTRACT;
-    const sign = optionType === 'call' ? 1 : -1;
+    const signedShareCount = isCall ? shareCount : -shareCount;
+
     const moneyness = forward / strike;
     const d1 = Math.log(moneyness) / horizonVolatility + horizonVolatility / 2;
     const d2 = d1 - horizonVolatility;
     const density = calculateNormalDensity(d1);
 
-    delta += sign * shareCount * calculateCdfFromDensity(sign * d1, density);
+    delta += signedShareCount * calculateCdfFromDensity(isCall ? d1 : -d1, density);
     // φ(d2) = φ(d1) * moneyness.
     strikeSum +=
-      (sign * shareCount * calculateCdfFromDensity(sign * d2, density * moneyness)) / moneyness;
+      (signedShareCount * calculateCdfFromDensity(isCall ? d2 : -d2, density * moneyness)) /
+      moneyness;
     densitySum += shareCount * density;
   }
 

@@ -6,32 +6,32 @@ export function calculateNormalDensity(x: number): number {
 }
 
 /**
- * The upper tail probability divided by the density, for finite x >= 0. The rational function is
- * approximation 5666 of Hart, Computer Approximations (1968).
+ * The standard normal CDF at x, for a caller that already has the density at x.
+ *
+ * The tail is the density times the Mills ratio. The continued fraction is a minimax rational fit
+ * of degree (5, 6) to that ratio on [0, 7.5], weighted by the density: the absolute error of the
+ * CDF is below 1e-14.
  */
-export function calculateMillsRatio(x: number): number {
-  'worklet';
-  let numerator = 0.0352624965998911 * x + 0.700383064443688;
-  numerator = (numerator * x + 6.37396220353165) * x + 33.912866078383;
-  numerator = (numerator * x + 112.079291497871) * x + 221.213596169931;
-  numerator = numerator * x + 220.206867912376;
-  let denominator = (0.0883883476483184 * x + 1.75566716318264) * x + 16.064177579207;
-  denominator = (denominator * x + 86.7807322029461) * x + 296.564248779674;
-  denominator = (denominator * x + 637.333633378831) * x + 793.826512519948;
-  denominator = denominator * x + 440.413735824752;
-  return (SQRT_TWO_PI * numerator) / denominator;
-}
-
-/** The standard normal CDF at x, for a caller that already has the density at x. */
 export function calculateCdfFromDensity(x: number, density: number): number {
   'worklet';
-  // Far from the mean the density underflows, and the Mills ratio's polynomials can overflow.
-  if (density === 0) return x > 0 ? 1 : 0;
-  return x > 0 ? 1 - density * calculateMillsRatio(x) : density * calculateMillsRatio(-x);
+  const isUpper = x > 0;
+  const distance = isUpper ? x : -x;
+  let fraction = 267.1788010478124 / (distance + 17.453164344015477);
+  fraction = -1.212520549579567 / (distance - 14.137639987917206 + fraction);
+  fraction = 31.601072566079098 / (distance + 2.0027406366672178 + fraction);
+  fraction = -17.128416532446163 / (distance + 8.647115263450972 + fraction);
+  fraction = 1.125023800062935 / (distance + 1.815641336534709 + fraction);
+  const tail = (density * 0.9998952958834733) / (distance - 0.00511431501134932 + fraction);
+  return isUpper ? 1 - tail : tail;
 }
 
-/** The standard normal CDF, with an absolute error below 1e-12. */
+/** The standard normal CDF. */
 export function calculateNormalCdf(x: number): number {
   'worklet';
   return calculateCdfFromDensity(x, calculateNormalDensity(x));
+}
+
+/** The upper tail probability divided by the density, for x >= 0. */
+export function calculateMillsRatio(x: number): number {
+  return calculateCdfFromDensity(-x, 1);
 }

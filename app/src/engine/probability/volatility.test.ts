@@ -73,8 +73,10 @@ describe('getRiskStatus', () => {
   it.each([
     [0, 'calm'],
     [0.1999, 'calm'],
+    [0.19996, 'normal'],
     [0.2, 'normal'],
     [0.4, 'normal'],
+    [0.40004, 'normal'],
     [0.4001, 'elevated'],
   ])('maps %f to %s', (hv30, expected) => {
     expect(getRiskStatus(hv30)).toBe(expected);

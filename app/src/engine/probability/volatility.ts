@@ -66,6 +66,8 @@ export function calculateOneYearVolatility(closes: readonly number[]): number | 
 
 export function getRiskStatus(hv30: number): RiskStatus {
   if (!(hv30 >= 0)) throw new RangeError(`hv30 must not be negative, received ${hv30}`);
-  if (hv30 < MIN_NORMAL_HV30) return 'calm';
-  return hv30 > MAX_NORMAL_HV30 ? 'elevated' : 'normal';
+  // HV30 is displayed with four decimals, and the status must agree with that figure.
+  const roundedHv30 = Number(hv30.toFixed(4));
+  if (roundedHv30 < MIN_NORMAL_HV30) return 'calm';
+  return roundedHv30 > MAX_NORMAL_HV30 ? 'elevated' : 'normal';
 }

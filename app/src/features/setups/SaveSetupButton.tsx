@@ -1,4 +1,4 @@
-import { useSetAtom, useStore } from 'jotai';
+import { useSetAtom, useStore, type Getter } from 'jotai';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState, type ReactElement } from 'react';
 
@@ -17,7 +17,8 @@ import { useModel } from '../model/model-context';
 import { describeStructure } from './setup-display';
 
 interface SaveSetupButtonProps {
-  structure: SetupStructure;
+  /** Called on each press. */
+  getStructure: (get: Getter) => SetupStructure;
   label?: string;
   variant?: 'primary' | 'secondary';
   isDisabled?: boolean;
@@ -28,7 +29,7 @@ interface SaveSetupButtonProps {
  * has its id from the start, so a repeated save overwrites the same record.
  */
 export function SaveSetupButton({
-  structure,
+  getStructure,
   label = 'Save setup',
   variant = 'primary',
   isDisabled,
@@ -46,7 +47,7 @@ export function SaveSetupButton({
   const isNoteTooLong = noteLength > MAX_NOTE_LENGTH;
 
   function openSheet(): void {
-    setSnapshot(createSetup(store.get, model, structure));
+    setSnapshot(createSetup(store.get, model, getStructure(store.get)));
     if (writeStatus === 'saved') setNote('');
     setWriteStatus('idle');
     setIsSheetVisible(true);

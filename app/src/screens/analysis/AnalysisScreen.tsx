@@ -68,7 +68,7 @@ function Analysis(params: RootStackParams['Analysis']): ReactElement {
           <SaveSetupButton
             label="Save"
             variant="secondary"
-            structure={createTargetStructure(target)}
+            getStructure={() => createTargetStructure(target)}
           />
           <ShareButton target={target} />
           <BriefingButton />

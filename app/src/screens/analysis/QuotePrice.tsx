@@ -1,6 +1,6 @@
 import { atom, useAtomValue } from 'jotai';
 import { atomFamily } from 'jotai-family';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/display/Text';
@@ -48,13 +48,13 @@ export function QuotePrice(): ReactElement | null {
   );
 }
 
-function QuoteTime({ symbol }: { symbol: string }): ReactElement {
+const QuoteTime = memo(function QuoteTime({ symbol }: { symbol: string }): ReactElement {
   return (
     <Text variant="caption" color="muted">
       {useAtomValue(quoteTimeFamily(symbol))}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { marginTop: -spacing.xs, marginHorizontal: 2 },

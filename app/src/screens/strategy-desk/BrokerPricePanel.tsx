@@ -1,3 +1,4 @@
+import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,10 +20,12 @@ import {
   formatSigned,
 } from '../../format/numbers';
 import { spacing } from '../../theme/metrics';
-import type { CreditSpreadEditor } from './use-credit-spread';
+import type { CreditSpreadAtoms } from './credit-spread-atoms';
 
-export function BrokerPricePanel({ editor }: { editor: CreditSpreadEditor }): ReactElement {
-  const { result, spot, creditErrorMessage } = editor;
+export function BrokerPricePanel({ atoms }: { atoms: CreditSpreadAtoms }): ReactElement {
+  const { result, isAdjusted, creditText, creditErrorMessage } = useAtomValue(atoms.draftAtom);
+  const adjustSpread = useSetAtom(atoms.adjustAtom);
+  const { spot } = result.expirationDistribution;
   const { strategy, shortStrike, strikeIncrement } = result;
   const lowerStrike = shortStrike - strikeIncrement;
   const higherStrike = shortStrike + strikeIncrement;
@@ -37,7 +40,7 @@ export function BrokerPricePanel({ editor }: { editor: CreditSpreadEditor }): Re
             canDecrease={strategy === 'bullPut' ? lowerStrike > 0 : lowerStrike >= spot}
             canIncrease={strategy === 'bearCall' || higherStrike <= spot}
             onStep={(direction) =>
-              editor.setShortStrike(direction < 0 ? lowerStrike : higherStrike)
+              adjustSpread({ shortStrike: direction < 0 ? lowerStrike : higherStrike })
             }
           >
             <Text variant="figure" align="center" maxFontSizeMultiplier={1.3}>
@@ -52,16 +55,16 @@ export function BrokerPricePanel({ editor }: { editor: CreditSpreadEditor }): Re
             placeholder={
               result.status === 'viable' ? formatDecimal(result.theoreticalCredit, 2) : ''
             }
-            value={editor.creditText}
-            onChangeText={editor.setCreditText}
+            value={creditText}
+            onChangeText={(text) => adjustSpread({ creditText: text })}
             isInvalid={creditErrorMessage !== null}
           />
         </View>
       </Row>
       {creditErrorMessage && <FieldError message={creditErrorMessage} />}
       {result.status === 'viable' && <RiskRows spread={result} />}
-      {editor.isAdjusted && (
-        <Button variant="text" label="Reset strike and credit" onPress={editor.resetAdjustment} />
+      {isAdjusted && (
+        <Button variant="text" label="Reset strike and credit" onPress={() => adjustSpread(null)} />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { useAtomValue } from 'jotai';
+import { atom, useAtom, useAtomValue, useStore } from 'jotai';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,17 +11,17 @@ import { Card } from '../../components/layout/Card';
 import { Divider } from '../../components/layout/Divider';
 import { Row } from '../../components/layout/Row';
 import { ScreenContent } from '../../components/layout/Screen';
-import { SPREAD_WIDTHS } from '../../engine/options/strikes';
+import { getDefaultWidth, SPREAD_WIDTHS } from '../../engine/options/strikes';
 import { TermNote } from '../../features/glossary/TermNote';
 import { HorizonControl } from '../../features/model/HorizonControl';
 import { useModel } from '../../features/model/model-context';
 import { ModelBanner, ModelScreen } from '../../features/model/ModelScreen';
 import { ModelSubtitle } from '../../features/model/ModelSubtitle';
-import { useDefaultWidth } from '../../features/model/use-default-width';
 import { formatDollars } from '../../format/numbers';
 import type { ScreenProps } from '../../routes';
 import { spacing } from '../../theme/metrics';
 import { ContractsStepper, parseContracts } from './ContractsStepper';
+import type { SpreadSize } from './credit-spread-atoms';
 import { CreditSpreadCard } from './CreditSpreadCard';
 
 const WIDTH_OPTIONS = SPREAD_WIDTHS.map((value) => ({ value, label: formatDollars(value) }));
@@ -61,16 +61,20 @@ function Curve(): ReactElement {
 }
 
 function CreditSpreads(): ReactElement {
-  const [width, setWidth] = useState(useDefaultWidth());
-  const [contractsText, setContractsText] = useState('1');
+  const store = useStore();
+  const { distributionAtom } = useModel();
+  const [sizeAtom] = useState(() =>
+    atom<SpreadSize>({ width: getDefaultWidth(store.get(distributionAtom).spot), contracts: 1 }),
+  );
+  const [{ width, contracts }, setSize] = useAtom(sizeAtom);
   // The spreads keep the last valid count while the text is invalid.
-  const [contracts, setContracts] = useState(1);
+  const [contractsText, setContractsText] = useState(String(contracts));
   const parsedContracts = parseContracts(contractsText);
 
   function changeContracts(text: string): void {
     const result = parseContracts(text);
     setContractsText(text);
-    if (result.isValid) setContracts(result.value);
+    if (result.isValid) setSize({ width, contracts: result.value });
   }
 
   return (
@@ -81,7 +85,7 @@ function CreditSpreads(): ReactElement {
             label="Width"
             options={WIDTH_OPTIONS}
             value={width}
-            onChange={setWidth}
+            onChange={(value) => setSize({ width: value, contracts })}
           />
         </Field>
         <Field label="Contracts" style={styles.contracts}>
@@ -97,8 +101,7 @@ function CreditSpreads(): ReactElement {
         <CreditSpreadCard
           key={strategy}
           strategy={strategy}
-          width={width}
-          contracts={contracts}
+          sizeAtom={sizeAtom}
           hasInvalidInput={!parsedContracts.isValid}
         />
       ))}

@@ -26,7 +26,7 @@ interface TableRow {
 }
 
 interface ComparisonTableProps {
-  analysis: ScenarioAnalysis;
+  analysis: Omit<ScenarioAnalysis, 'probability'>;
   selectedKind: StructureKind;
 }
 

@@ -22,7 +22,7 @@ const SPREAD_NAMES = {
 };
 
 export function StructureCards({ atoms }: { atoms: ThesisAtoms }): ReactElement | null {
-  const analysis = useAtomValue(atoms.analysisAtom);
+  const analysis = useAtomValue(atoms.structuresAtom);
   const [kind, setKind] = useState<StructureKind>('spread');
   if (!analysis) return null;
 
@@ -57,7 +57,7 @@ export function StructureCards({ atoms }: { atoms: ThesisAtoms }): ReactElement 
               <Row>
                 <SaveSetupButton
                   variant="secondary"
-                  structure={{ ...target, ...createOptionStructure(position) }}
+                  getStructure={() => ({ ...target, ...createOptionStructure(position) })}
                 />
               </Row>
             )}

@@ -22,6 +22,7 @@ import { todayAtom } from '../../state/device';
 import type { ModelAtoms } from '../../state/model/model-atoms';
 import { getTargetLimits, type PriceTarget } from '../../state/model/target';
 import { strikeIncrementRuleAtom } from '../../state/settings/settings';
+import { createStableAtom } from '../../state/stable-atom';
 
 /** Support is also the low of a range, and resistance is its high. */
 export type LevelName = 'support' | 'resistance';
@@ -36,12 +37,16 @@ type Thesis =
   | { isValid: true; scenario: Scenario }
   | { isValid: false; invalidLevels: LevelName[]; message: string };
 
+type ThesisAnalysis = ScenarioAnalysis & { scenario: Scenario };
+
 export interface ThesisAtoms {
   typeAtom: PrimitiveAtom<Scenario['type']>;
   textsAtom: PrimitiveAtom<Record<LevelName, string>>;
   thesisAtom: Atom<Thesis>;
   /** Null while the thesis is invalid. */
-  analysisAtom: Atom<(ScenarioAnalysis & { scenario: Scenario }) | null>;
+  analysisAtom: Atom<ThesisAnalysis | null>;
+  /** Unchanged by a slider step that keeps the expiration, and so every contract figure. */
+  structuresAtom: Atom<Omit<ThesisAnalysis, 'probability'> | null>;
 }
 
 /** The strike near `sigmaCount`, or the exact price where strikes are too far apart. */
@@ -121,7 +126,12 @@ export function createThesisAtoms(
     return { ...analysis, scenario: thesis.scenario };
   });
 
-  return { typeAtom, textsAtom, thesisAtom, analysisAtom };
+  const structuresAtom = createStableAtom(analysisAtom, (analysis) => ({
+    ...analysis,
+    probability: null,
+  }));
+
+  return { typeAtom, textsAtom, thesisAtom, analysisAtom, structuresAtom };
 }
 
 export function listScenarioLevels(scenario: Scenario): number[] {

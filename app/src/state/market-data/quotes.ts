@@ -1,10 +1,10 @@
 import { atom } from 'jotai';
 import { atomFamily } from 'jotai-family';
-import { selectAtom } from 'jotai/utils';
 
 import type { Quote, QuoteList } from '../../api/generated/types.gen';
 import { quoteCache } from '../../storage/market-cache';
 import { adaptersAtom } from '../adapters';
+import { createStableAtom } from '../stable-atom';
 import { createFailure, type RequestFailure } from './failure';
 
 export type QuoteFigures = Pick<Quote, 'price' | 'change' | 'changePct'>;
@@ -18,11 +18,10 @@ export const quoteFamily = atomFamily((symbol: string) =>
 
 /** Changes only with the displayed figures, not with each poll's timestamps. */
 export const quoteFiguresFamily = atomFamily((symbol: string) =>
-  selectAtom<Quote | null, QuoteFigures | null>(
-    quoteFamily(symbol),
-    (quote) => quote,
-    (previous, next) => previous?.price === next?.price && previous?.change === next?.change,
-  ),
+  createStableAtom<QuoteFigures | null>(quoteFamily(symbol), (quote) => [
+    quote?.price,
+    quote?.change,
+  ]),
 );
 
 export const quoteFailureFamily = atomFamily((_symbol: string) =>

@@ -36,10 +36,13 @@ export function createTargetStructure(target: PriceTarget | undefined): SetupStr
   return { rangeLow: target.range.low, rangeHigh: target.range.high };
 }
 
-export function createSpreadStructure(
-  spread: CreditSpread,
-  isBrokerCredit: boolean,
-): SetupStructure {
+export function createSpreadStructure({
+  spread,
+  isBrokerCredit,
+}: {
+  spread: CreditSpread;
+  isBrokerCredit: boolean;
+}): SetupStructure {
   const { strategy, shortStrike, longStrike, width, contracts, maxLoss } = spread;
   return {
     strategy,

@@ -1,5 +1,4 @@
 import { useFonts } from 'expo-font';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Provider } from 'jotai';
 import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -23,7 +22,7 @@ export function App({ adapters }: { adapters: Adapters }): ReactElement | null {
   if (!store || !(areFontsLoaded || fontError)) return null;
   return (
     <Provider store={store}>
-      <GestureHandlerRootView onLayout={() => hideSplashScreen()}>
+      <GestureHandlerRootView>
         <SafeAreaProvider>
           <ThemeProvider>
             <RootNavigator />

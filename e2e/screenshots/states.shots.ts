@@ -54,8 +54,11 @@ test('offline without cached data', async ({ page }) => {
 
 test('rate limit', async ({ page }) => {
   await page.clock.setFixedTime(Date.now());
+  await page.route(/\/quote\?/, (route) =>
+    route.fulfill({ status: 429, headers: { 'access-control-allow-origin': '*' } }),
+  );
   await openApp(page, { pro: true });
-  await searchSymbol(page, FIXTURE_SYMBOLS.rateLimited);
+  await searchSymbol(page, 'MSFT');
   await expect(page.getByText(/Retrying in/).last()).toBeVisible();
   await captureScreenshot(page, 'state-rate-limit');
 });

@@ -31,10 +31,11 @@ export interface ApiClient {
   getAdvice(request: AdviceRequest): Promise<Advice>;
 }
 
-function classifyError(error: unknown): ApiErrorKind {
+function classifyError(error: unknown, isPastDeadline: boolean): ApiErrorKind {
   if (!isAxiosError(error)) return 'serverError';
   if (error.code === AxiosError.ETIMEDOUT) return 'timeout';
-  if (!error.response) return 'offline';
+  // Android reports a timeout as a network error.
+  if (!error.response) return isPastDeadline ? 'timeout' : 'offline';
   if (error.response.status === 429) return 'rateLimited';
   // A proxy can also answer 404, so only the error code identifies an unknown symbol.
   const body = zErrorResponse.safeParse(error.response.data).data;
@@ -52,10 +53,11 @@ export function createApiClient(baseUrl: string): ApiClient {
     schema: z.ZodType<Body>,
     config: AxiosRequestConfig,
   ): Promise<Body> {
+    const deadline = Date.now() + (config.timeout ?? MARKET_DATA_TIMEOUT_MS);
     try {
       return schema.parse((await http.request(config)).data);
     } catch (error) {
-      throw new ApiError(classifyError(error), { cause: error });
+      throw new ApiError(classifyError(error, Date.now() >= deadline), { cause: error });
     }
   }
 

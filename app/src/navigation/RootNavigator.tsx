@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useAtomValue } from 'jotai';
 import { use, type ReactElement } from 'react';
 
@@ -48,7 +49,10 @@ export function RootNavigator(): ReactElement {
   const baseTheme = use(ColorSchemeContext) === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
-    <NavigationContainer theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+    <NavigationContainer
+      onReady={hideSplashScreen}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
+    >
       <Stack.Navigator
         // A full-screen back swipe on iOS would compete with the curve and the slider.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}

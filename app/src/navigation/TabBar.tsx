@@ -56,6 +56,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             aria-selected={isSelected}
             onPress={() => {
               triggerHaptic('selection');
+              navigation.emit({
+                type: 'tabPress',
+                target: state.routes[index]?.key,
+                canPreventDefault: true,
+              });
               navigation.navigate(name);
             }}
             style={styles.tab}

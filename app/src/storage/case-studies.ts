@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { createCollection } from './collection';
-
-const priceSchema = z.number().positive();
+import { priceSchema } from './price-schema';
 
 const caseStudySchema = z.object({
   id: z.uuid(),

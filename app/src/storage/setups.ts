@@ -2,10 +2,9 @@ import { z } from 'zod';
 
 import { MAX_HORIZON_DAYS, MIN_HORIZON_DAYS } from '../engine/calendar/expiration';
 import { createCollection } from './collection';
+import { priceSchema } from './price-schema';
 
 export const MAX_NOTE_LENGTH = 200;
-
-const priceSchema = z.number().positive();
 
 const outcomeSchema = z.object({
   settleDate: z.iso.date(),
@@ -23,6 +22,8 @@ const setupSchema = z
     /** The date of `createdAt` in New York. */
     savedOn: z.iso.date(),
     spot: priceSchema,
+    /** The date of `spot`, present only if a later trading day had begun by `savedOn`. */
+    stalePriceDate: z.iso.date().optional(),
     hv30: z.number().positive(),
     volatility: z.number().positive(),
     volatilitySource: z.enum(['hv30', 'oneYear', 'implied']),

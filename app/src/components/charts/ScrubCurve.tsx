@@ -11,16 +11,16 @@ import {
 import { formatComplement, formatPrice, formatProbability } from '../../format/numbers';
 import { triggerHaptic } from '../../platform/haptics';
 import { useColors } from '../../theme/theme-context';
+import { ADJUSTABLE_ACTIONS, getStepDirection } from '../controls/adjustable';
 import { Row } from '../layout/Row';
 import { BandCurve, type CurveHighlight } from './BandCurve';
-import { getPriceAtX } from './curve-geometry';
+import { getPriceAtX, isOnAxis } from './curve-geometry';
 import { LiveFigure } from './LiveFigure';
 import { getScrubStep, snapPrice } from './scrub-step';
 import { ScrubCursor } from './ScrubCursor';
 import { useCurveGeometry } from './use-curve-geometry';
 
 const CURVE_HEIGHT = 152;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ScrubCurveProps {
   distribution: Distribution;
@@ -40,7 +40,12 @@ export function ScrubCurve({
   const initialPrice = highlight?.markers[0]?.price ?? snapPrice(geometry, distribution.spot, step);
 
   const selectedPrice = useSharedValue<number | null>(null);
-  const price = useDerivedValue(() => selectedPrice.get() ?? initialPrice);
+  // A shorter horizon can leave the selected price outside the axis.
+  const price = useDerivedValue(() => {
+    const selected = selectedPrice.get();
+    if (selected === null) return initialPrice;
+    return isOnAxis(geometry, selected) ? selected : snapPrice(geometry, selected, step);
+  });
   const probability = useDerivedValue(() => calculateProbabilityAbove(distribution, price.get()));
   const priceText = useDerivedValue(() => formatPrice(price.get()));
   const aboveText = useDerivedValue(() => formatProbability(probability.get()));
@@ -65,10 +70,9 @@ export function ScrubCurve({
     Gesture.Tap().maxDistance(6).onStart(moveCursor),
   );
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+  function handleAccessibilityAction(event: AccessibilityActionEvent): void {
     const currentPrice = selectedPrice.get() ?? initialPrice;
-    const nextPrice = snapPrice(geometry, currentPrice + direction * step, step);
+    const nextPrice = snapPrice(geometry, currentPrice + getStepDirection(event) * step, step);
     selectedPrice.set(nextPrice);
     const nextProbability = calculateProbabilityAbove(distribution, nextPrice);
     AccessibilityInfo.announceForAccessibility(
@@ -83,7 +87,7 @@ export function ScrubCurve({
         accessibilityRole="adjustable"
         aria-label="Bell curve"
         accessibilityHint="Adjust to hear the odds of settling above and below each strike"
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={ADJUSTABLE_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
         onLayout={onLayout}
         collapsable={false}

@@ -58,6 +58,11 @@ export function getPriceAtX(geometry: CurveGeometry, x: number): number {
   return calculatePriceAtSigma(geometry.distribution, getSigmaAtX(geometry, x));
 }
 
+export function isOnAxis({ distribution, sigmaExtent }: CurveGeometry, price: number): boolean {
+  'worklet';
+  return Math.abs(calculateSigmaAtPrice(distribution, price)) <= sigmaExtent;
+}
+
 /** A price outside the axis maps to the nearest edge. */
 export function getXAtPrice(geometry: CurveGeometry, price: number): number {
   'worklet';

@@ -9,6 +9,7 @@ import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { useColors } from '../../theme/theme-context';
 import { Text } from '../display/Text';
 import { Row } from '../layout/Row';
+import { ADJUSTABLE_ACTIONS, getStepDirection } from './adjustable';
 
 interface DaysSliderProps {
   days: number;
@@ -31,25 +32,39 @@ export function DaysSlider({ days, onChange, caption }: DaysSliderProps): ReactE
           {caption}
         </Text>
       </Row>
-      <Slider
-        accessibilityLabel="Horizon"
-        accessibilityValue={{ text: daysLabel }}
-        minimumValue={MIN_HORIZON_DAYS}
-        maximumValue={MAX_HORIZON_DAYS}
-        step={1}
-        value={days}
-        onValueChange={(value) => {
-          if (value === days) return;
-          triggerHaptic('selection');
-          onChange(value);
-        }}
-        tapToSeek
-        thumbSize={24}
-        thumbTintColor={colors.accent}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.border}
-        style={styles.slider}
-      />
+      {/* VoiceOver cannot adjust the native slider, so this view handles the actions. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label="Horizon"
+        aria-valuetext={daysLabel}
+        accessibilityActions={ADJUSTABLE_ACTIONS}
+        onAccessibilityAction={(event) =>
+          onChange(
+            Math.min(Math.max(days + getStepDirection(event), MIN_HORIZON_DAYS), MAX_HORIZON_DAYS),
+          )
+        }
+      >
+        <View aria-hidden>
+          <Slider
+            testID="horizon-slider"
+            minimumValue={MIN_HORIZON_DAYS}
+            maximumValue={MAX_HORIZON_DAYS}
+            step={1}
+            value={days}
+            onValueChange={(value) => {
+              if (value !== days) triggerHaptic('selection');
+              onChange(value);
+            }}
+            tapToSeek
+            thumbSize={24}
+            thumbTintColor={colors.accent}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.border}
+            style={styles.slider}
+          />
+        </View>
+      </View>
     </View>
   );
 }

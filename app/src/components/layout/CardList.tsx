@@ -1,15 +1,19 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/metrics';
 import { useScrollEdge } from './use-scroll-edge';
 
-/** A virtualized list with the margins and gaps of `ScreenContent`. */
+/** A tab's virtualized list, with the margins and gaps of `ScreenContent`. */
 export function CardList<Item>(props: FlashListProps<Item>): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(list);
   const scrollEdgeProps = useScrollEdge();
   return (
     <FlashList
+      ref={list}
       {...scrollEdgeProps}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Separator}

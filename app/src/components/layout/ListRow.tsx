@@ -1,12 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
+import { useColors } from '../../theme/theme-context';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { IconTile } from '../display/IconTile';
+import { Pill } from '../display/Pill';
 import { Text } from '../display/Text';
 
 interface ListRowProps {
@@ -15,8 +18,8 @@ interface ListRowProps {
   description?: string;
   onPress: () => void;
   /** Replaces the chevron. */
-  accessory?: ReactNode;
-  isDisabled?: boolean;
+  badge?: { label: string; tone: Tone };
+  isLoading?: boolean;
 }
 
 /** A tappable row of a `<Card isList>`. */
@@ -25,15 +28,18 @@ export function ListRow({
   title,
   description,
   onPress,
-  accessory,
-  isDisabled,
+  badge,
+  isLoading,
 }: ListRowProps): ReactElement {
+  const colors = useColors();
   return (
     <Touchable
+      aria-valuetext={badge?.label}
+      aria-busy={isLoading}
       label={title}
       hint={description}
       onPress={onPress}
-      disabled={isDisabled}
+      disabled={isLoading}
       style={styles.row}
     >
       <IconTile icon={icon} />
@@ -45,7 +51,8 @@ export function ListRow({
           </Text>
         )}
       </View>
-      {accessory || <Icon icon={ChevronRight} size={18} />}
+      {isLoading && <ActivityIndicator color={colors.accent} />}
+      {!isLoading && (badge ? <Pill {...badge} /> : <Icon icon={ChevronRight} size={18} />)}
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -34,6 +34,7 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
 }
 
 interface ScreenContentProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
   /** Clears the home indicator. Set it when no footer or tab bar follows the content. */
   hasBottomInset?: boolean;
 }

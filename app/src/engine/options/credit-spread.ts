@@ -24,7 +24,8 @@ import {
 export const MIN_CONTRACTS = 1;
 export const MAX_CONTRACTS = 100;
 
-export type CreditSpreadStrategy = 'bullPut' | 'bearCall';
+export const CREDIT_SPREAD_STRATEGIES = ['bullPut', 'bearCall'] as const;
+export type CreditSpreadStrategy = (typeof CREDIT_SPREAD_STRATEGIES)[number];
 
 export interface CreditSpreadInput {
   strategy: CreditSpreadStrategy;

@@ -97,7 +97,6 @@ export function pricePosition(distribution: Distribution, legs: readonly Leg[]):
 
 /** Profit or loss in dollars if the underlying settles at the price. */
 export function calculateProfitAtExpiration(position: Position, price: number): number {
-  'worklet';
   assertFinite('price', price);
   assertFinite('cost', position.cost);
   let profit = -position.cost;

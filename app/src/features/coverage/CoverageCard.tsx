@@ -25,15 +25,9 @@ import { longHistory } from '../../state/market-data/history';
 import { spacing } from '../../theme/metrics';
 import { TermNote } from '../glossary/TermNote';
 import { describeMarketProblem, formatMarketProblem } from '../market-data/market-problems';
+import { COVERAGE_ROWS, summarizeCoverage } from './coverage-summary';
 import { CoverageRow } from './CoverageRow';
 import { useCoverage } from './use-coverage';
-
-const ROWS = [
-  { label: 'Inside 68%', name: 'inside68' },
-  { label: 'Above lower 90%', name: 'aboveLower' },
-  { label: 'Below upper 90%', name: 'belowUpper' },
-  { label: 'Inside both', name: 'insideBoth' },
-] as const;
 
 interface CoverageCardProps {
   symbol: string;
@@ -107,6 +101,7 @@ function CoverageRates({ coverage, days, onOpenWorstMiss }: CoverageRatesProps):
 
   return (
     <>
+      <Text variant="detail">{summarizeCoverage(coverage)}</Text>
       <Row isSpread isWrapping>
         <Text variant="caption" color="muted">
           {formatCount(windowCount, 'window')}, {firstDate?.slice(0, 4)}–{lastDate?.slice(0, 4)}
@@ -115,7 +110,7 @@ function CoverageRates({ coverage, days, onOpenWorstMiss }: CoverageRatesProps):
           actual / model
         </Text>
       </Row>
-      {ROWS.map(({ label, name }) => (
+      {COVERAGE_ROWS.map(({ label, name }) => (
         <CoverageRow
           key={name}
           label={label}

@@ -21,11 +21,13 @@ const SUBJECTS = {
 };
 
 interface CoverageLineProps {
-  count: keyof typeof SUBJECTS;
+  countKey: keyof typeof SUBJECTS;
 }
 
 /** One sentence of the historical coverage of the screen's symbol and horizon. */
-export const CoverageLine = memo(function CoverageLine({ count }: CoverageLineProps): ReactElement {
+export const CoverageLine = memo(function CoverageLine({
+  countKey,
+}: CoverageLineProps): ReactElement {
   const navigation = useNavigation();
   const { symbol, horizonDaysAtom, volatilityAtom } = useModel();
   const { coverage, failure, days } = useCoverage(symbol, useAtomValue(horizonDaysAtom));
@@ -37,8 +39,8 @@ export const CoverageLine = memo(function CoverageLine({ count }: CoverageLinePr
     if (coverage.windowCount < MIN_WINDOW_COUNT) {
       return `Too few past ${days}-day windows for a track record.`;
     }
-    const subject = `${isHv30 ? 'The' : 'On HV30, the'} ${SUBJECTS[count]}`;
-    return `${subject} held in ${formatRatio(coverage[count], coverage.windowCount)} past ${days}-day windows`;
+    const subject = `${isHv30 ? 'The' : 'On HV30, the'} ${SUBJECTS[countKey]}`;
+    return `${subject} held in ${formatRatio(coverage[countKey], coverage.windowCount)} past ${days}-day windows`;
   }
 
   const sentence = describeCoverage();

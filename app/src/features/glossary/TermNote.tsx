@@ -27,6 +27,10 @@ export function TermNote({ term, text }: { term: GlossaryTerm; text: string }): 
   );
 }
 
+export function BoundaryNote(): ReactElement {
+  return <TermNote term="boundaries" text="Model odds: 90% each, 80% for both" />;
+}
+
 const styles = StyleSheet.create({
   note: {
     minHeight: MIN_TOUCH_SIZE,

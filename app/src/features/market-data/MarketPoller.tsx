@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useAtomValue, useSetAtom } from 'jotai';
-import { useCallback, useMemo } from 'react';
+import { useAtomValue, useStore } from 'jotai';
+import { useCallback } from 'react';
 
 import { isForegroundAtom, isOnlineAtom } from '../../state/device';
 import { createFreshnessAtoms } from '../../state/market-data/freshness';
@@ -13,26 +13,30 @@ const POLL_INTERVAL_MS = 15_000;
  * rate limit. It is a component so that its subscriptions do not render the screen.
  */
 export function MarketPoller({ query }: { query: MarketQuery }): null {
-  const loadMarketData = useSetAtom(loadMarketDataAtom);
+  const store = useStore();
   const isForeground = useAtomValue(isForegroundAtom);
   const isOnline = useAtomValue(isOnlineAtom);
-  const retryAt = useAtomValue(useMemo(() => createFreshnessAtoms(query).retryAtAtom, [query]));
 
   useFocusEffect(
     useCallback(() => {
       if (!isForeground) return undefined;
+      const { retryAtAtom } = createFreshnessAtoms(query);
       let timeout: ReturnType<typeof setTimeout>;
 
       function pollMarketData(): void {
+        const retryDelayMs = (store.get(retryAtAtom) ?? 0) - Date.now();
+        if (retryDelayMs > 0) {
+          timeout = setTimeout(pollMarketData, retryDelayMs);
+          return;
+        }
         // Offline, one attempt is enough to read the cache and to record the failure.
         if (isOnline) timeout = setTimeout(pollMarketData, POLL_INTERVAL_MS);
-        void loadMarketData(query);
+        void store.set(loadMarketDataAtom, query);
       }
 
-      if (retryAt === null) pollMarketData();
-      else timeout = setTimeout(pollMarketData, retryAt - Date.now());
+      pollMarketData();
       return () => clearTimeout(timeout);
-    }, [isForeground, isOnline, retryAt, loadMarketData, query]),
+    }, [isForeground, isOnline, store, query]),
   );
   return null;
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../../components/controls/IconButton';
@@ -9,7 +9,13 @@ import { Text } from '../../components/display/Text';
 import { Row } from '../../components/layout/Row';
 import { spacing } from '../../theme/metrics';
 
-export function TabHeader({ title }: { title: string }): ReactElement {
+export function TabHeader({
+  title,
+  accessory,
+}: {
+  title: string;
+  accessory?: ReactNode;
+}): ReactElement {
   const navigation = useNavigation();
   return (
     <Row style={styles.header}>
@@ -17,6 +23,7 @@ export function TabHeader({ title }: { title: string }): ReactElement {
       <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} style={styles.title}>
         {title}
       </Text>
+      {accessory}
       <IconButton
         icon={Settings}
         label="Settings"

@@ -15,6 +15,7 @@ import { toastAtom, WRITE_FAILURE_MESSAGE } from '../../state/toast';
 import { MAX_NOTE_LENGTH, type Setup } from '../../storage/setups';
 import { useModel } from '../model/model-context';
 import { describeStructure } from './setup-display';
+import { StalePriceBanner } from './StalePriceBanner';
 
 interface SaveSetupButtonProps {
   /** Called on each press. */
@@ -87,6 +88,7 @@ export function SaveSetupButton({
             {snapshot.symbol} · {describeStructure(snapshot)} ·{' '}
             {formatCount(snapshot.horizonDays, 'day')}
           </Text>
+          <StalePriceBanner setup={snapshot} />
           <TextField
             label="Note (optional)"
             placeholder="Why this setup?"

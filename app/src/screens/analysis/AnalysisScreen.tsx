@@ -59,7 +59,7 @@ function Analysis(params: RootStackParams['Analysis']): ReactElement {
         <Card isList>
           <Bands />
           <Divider />
-          <CoverageLine count="inside68Count" />
+          <CoverageLine countKey="inside68Count" />
         </Card>
         <DeskLinks target={target} />
       </ScreenContent>

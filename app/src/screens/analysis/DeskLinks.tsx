@@ -4,7 +4,6 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 
-import { Pill } from '../../components/display/Pill';
 import { Card } from '../../components/layout/Card';
 import { Divider } from '../../components/layout/Divider';
 import { ListRow } from '../../components/layout/ListRow';
@@ -18,7 +17,7 @@ export function DeskLinks({ target }: { target?: PriceTarget }): ReactElement {
   const store = useStore();
   const runWithAccess = useProGate();
   const { symbol, horizonDaysAtom } = useModel();
-  const proPill = !useAtomValue(isProAtom) && <Pill label="PRO" tone="pro" />;
+  const badge = useAtomValue(isProAtom) ? undefined : ({ label: 'PRO', tone: 'pro' } as const);
 
   function openStrategyDesk(): void {
     navigation.navigate('StrategyDesk', { symbol, horizonDays: store.get(horizonDaysAtom) });
@@ -34,7 +33,7 @@ export function DeskLinks({ target }: { target?: PriceTarget }): ReactElement {
         icon={ShieldCheck}
         title="Strategy Desk"
         description="90% levels and credit spreads"
-        accessory={proPill}
+        badge={badge}
         onPress={() => runWithAccess({ feature: 'strategyDesk' }, openStrategyDesk)}
       />
       <Divider />
@@ -42,7 +41,7 @@ export function DeskLinks({ target }: { target?: PriceTarget }): ReactElement {
         icon={FlaskConical}
         title="What-If Desk"
         description="Test a forecast, compare Greeks"
-        accessory={proPill}
+        badge={badge}
         onPress={() => runWithAccess({ feature: 'whatIfDesk' }, openWhatIfDesk)}
       />
     </Card>

@@ -1,14 +1,22 @@
 import { useAtomValue } from 'jotai';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Text } from '../../components/display/Text';
 import { Banner } from '../../components/feedback/Banner';
 import { Card } from '../../components/layout/Card';
+import { calculateBand } from '../../engine/probability/distribution';
 import { useModel } from '../../features/model/model-context';
 import { TargetOdds } from '../../features/model/TargetOdds';
 import { ADVICE_DISCLAIMER } from '../../format/labels';
-import { formatCount, formatDollars, formatInputNumber, formatSigned } from '../../format/numbers';
+import {
+  formatCount,
+  formatDollars,
+  formatInputNumber,
+  formatPriceRange,
+  formatSigned,
+} from '../../format/numbers';
 import type { RootStackParams } from '../../routes';
 import {
   getTargetLimits,
@@ -46,12 +54,27 @@ export function TargetCard(params: AnalysisParams): ReactElement | null {
 
   return (
     <Card>
-      {target && <LiveTargetOdds target={target} />}
+      {target ? <LiveTargetOdds target={target} /> : <ExpectedMove />}
       <Text variant="caption" color="muted">
         Read {parser} as <Text variant="caption">{describeInterpretation(params)}</Text>.{' '}
         {ADVICE_DISCLAIMER}.
       </Text>
     </Card>
+  );
+}
+
+/** The answer to a prompt that names no price. */
+function ExpectedMove(): ReactElement {
+  const distribution = useAtomValue(useModel().distributionAtom);
+  return (
+    <View accessible>
+      <Text variant="figureLarge" color="accent">
+        {formatPriceRange(calculateBand(distribution, 1))}
+      </Text>
+      <Text variant="caption" color="muted">
+        about a 68% chance of settling in this range
+      </Text>
+    </View>
   );
 }
 

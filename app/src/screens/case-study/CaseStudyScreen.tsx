@@ -1,7 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
@@ -14,7 +14,7 @@ import { Screen, ScreenContent } from '../../components/layout/Screen';
 import type { PriceRange } from '../../engine/probability/distribution';
 import { formatCasePeriod } from '../../features/case-studies/case-study-display';
 import { CaseStudyFigures } from '../../features/case-studies/CaseStudyFigures';
-import { TermNote } from '../../features/glossary/TermNote';
+import { BoundaryNote } from '../../features/glossary/TermNote';
 import { StackHeader } from '../../features/navigation/StackHeader';
 import { formatFullDate } from '../../format/dates';
 import { formatChangePercent, formatCount, formatPriceRange } from '../../format/numbers';
@@ -28,9 +28,11 @@ export function CaseStudyScreen({ route, navigation }: ScreenProps<'CaseStudy'>)
   const saveCaseStudy = useSetAtom(caseStudies.saveAtom);
   const deleteCaseStudy = useSetAtom(deleteCaseStudyAtom);
   const showToast = useSetAtom(toastAtom);
+  const loadCaseStudies = useSetAtom(caseStudies.loadAtom);
+  useEffect(() => void loadCaseStudies(), [loadCaseStudies]);
   const changePercent = (caseStudy.settlePrice / caseStudy.startPrice - 1) * 100;
 
-  async function saveAndConfirm(): Promise<void> {
+  async function saveOpenedCaseStudy(): Promise<void> {
     const message = await saveCaseStudy(caseStudy).then(
       () => 'Added to your backtests',
       () => WRITE_FAILURE_MESSAGE,
@@ -38,7 +40,7 @@ export function CaseStudyScreen({ route, navigation }: ScreenProps<'CaseStudy'>)
     showToast({ message });
   }
 
-  async function deleteAndClose(): Promise<void> {
+  async function deleteOpenedCaseStudy(): Promise<void> {
     if ((await deleteCaseStudy(caseStudy)) && navigation.isFocused()) navigation.goBack();
   }
 
@@ -77,7 +79,7 @@ export function CaseStudyScreen({ route, navigation }: ScreenProps<'CaseStudy'>)
             isHeld={caseStudy.held90}
           />
           <Divider />
-          <TermNote term="boundaries" text="Model odds: 90% each, 80% for both" />
+          <BoundaryNote />
         </Card>
         <Text variant="caption" color="muted" align="center">
           The forecast uses only closes up to {formatFullDate(caseStudy.startDate)}. Prices are
@@ -89,14 +91,14 @@ export function CaseStudyScreen({ route, navigation }: ScreenProps<'CaseStudy'>)
             variant="destructive"
             icon={Trash2}
             label="Delete case study"
-            onPress={deleteAndClose}
+            onPress={deleteOpenedCaseStudy}
           />
         ) : (
           <Button
             key="save"
             icon={Bookmark}
             label="Keep in my backtests"
-            onPress={saveAndConfirm}
+            onPress={saveOpenedCaseStudy}
           />
         )}
       </ScreenContent>

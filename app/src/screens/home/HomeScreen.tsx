@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { RefreshControl } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import { RefreshControl, type ScrollView } from 'react-native';
 
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { SectionTitle } from '../../components/layout/SectionTitle';
@@ -14,6 +15,7 @@ import { PresetGrid } from './PresetGrid';
 import { PromptBar } from './PromptBar';
 import { QuoteFootnote } from './QuoteFootnote';
 import { SymbolSearch } from './SymbolSearch';
+import { UpdateStatus } from './UpdateStatus';
 
 const HOME_QUERY = {
   quoteSymbols: PRESETS.map((preset) => preset.symbol),
@@ -22,13 +24,16 @@ const HOME_QUERY = {
 
 export function HomeScreen(): ReactElement {
   const colors = useColors();
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
   const { isReloading, reloadMarketData } = useReload(HOME_QUERY);
 
   return (
     <Screen>
       <MarketPoller query={HOME_QUERY} />
-      <TabHeader title="Corridor" />
+      <TabHeader title="Corridor" accessory={<UpdateStatus />} />
       <ScreenContent
+        ref={scrollView}
         refreshControl={
           <RefreshControl
             refreshing={isReloading}

@@ -48,7 +48,7 @@ export function NewBacktestScreen({ navigation }: ScreenProps<'NewBacktest'>): R
     setError(null);
   }
 
-  async function runBacktest(symbol: string): Promise<void> {
+  async function submitBacktest(symbol: string): Promise<void> {
     setError(null);
     setIsRunning(true);
     const outcome = await createBacktest(symbol, { startDate, horizonDays });
@@ -65,7 +65,7 @@ export function NewBacktestScreen({ navigation }: ScreenProps<'NewBacktest'>): R
       setError({ field: 'symbol', message: parsedSymbol.message });
       return;
     }
-    runWithAccess({ symbol: parsedSymbol.value }, () => runBacktest(parsedSymbol.value));
+    runWithAccess({ symbol: parsedSymbol.value }, () => submitBacktest(parsedSymbol.value));
   }
 
   return (

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/display/Text';
 import { Banner } from '../../components/feedback/Banner';
+import { useAnnouncement } from '../../components/feedback/use-announcement';
 import { Row } from '../../components/layout/Row';
 import { STORE_MESSAGES, type StoreStatus } from '../../features/billing/store-messages';
 import type { ProOffer } from '../../platform/billing';
@@ -48,7 +49,7 @@ export function PurchaseControls(): ReactElement {
 
   return (
     <View style={styles.controls}>
-      {status && <Banner {...STORE_MESSAGES[status]} />}
+      {status && <StatusBanner status={status} />}
       {offerState.status === 'loaded' ? (
         <Button
           label={
@@ -92,6 +93,11 @@ export function PurchaseControls(): ReactElement {
       </Row>
     </View>
   );
+}
+
+function StatusBanner({ status }: { status: StoreStatus }): ReactElement {
+  useAnnouncement(STORE_MESSAGES[status].message);
+  return <Banner {...STORE_MESSAGES[status]} />;
 }
 
 const styles = StyleSheet.create({

@@ -22,6 +22,7 @@ import {
   getSetupTarget,
 } from '../../features/setups/setup-display';
 import { SetupStatusPill } from '../../features/setups/SetupStatusPill';
+import { StalePriceBanner } from '../../features/setups/StalePriceBanner';
 import { formatFullDate } from '../../format/dates';
 import { formatNamedVolatility } from '../../format/labels';
 import {
@@ -57,7 +58,7 @@ export function SavedSetupScreen({ route, navigation }: ScreenProps<'SavedSetup'
   const highlight = useMemo(() => createSetupHighlight(setup), [setup]);
   const target = getSetupTarget(setup);
 
-  async function deleteAndClose(): Promise<void> {
+  async function deleteOpenedSetup(): Promise<void> {
     if ((await deleteSetup(setup)) && navigation.isFocused()) navigation.goBack();
   }
 
@@ -69,6 +70,7 @@ export function SavedSetupScreen({ route, navigation }: ScreenProps<'SavedSetup'
         accessory={<SetupStatusPill setup={setup} />}
       />
       <ScreenContent hasBottomInset>
+        <StalePriceBanner setup={setup} />
         <OutcomeCard setup={setup} />
         {setup.note !== '' && (
           <Card>
@@ -99,7 +101,12 @@ export function SavedSetupScreen({ route, navigation }: ScreenProps<'SavedSetup'
           )}
           <FigureRow label="Risk-free rate" value={formatPercent(setup.riskFreeRate, 2)} />
         </Card>
-        <Button variant="destructive" icon={Trash2} label="Delete setup" onPress={deleteAndClose} />
+        <Button
+          variant="destructive"
+          icon={Trash2}
+          label="Delete setup"
+          onPress={deleteOpenedSetup}
+        />
       </ScreenContent>
     </Screen>
   );

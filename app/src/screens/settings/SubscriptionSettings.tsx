@@ -4,9 +4,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
-import { Pill } from '../../components/display/Pill';
 import { Card } from '../../components/layout/Card';
 import { Divider } from '../../components/layout/Divider';
 import { ListRow } from '../../components/layout/ListRow';
@@ -14,10 +12,8 @@ import { STORE_MESSAGES, type StoreStatus } from '../../features/billing/store-m
 import { adaptersAtom } from '../../state/adapters';
 import { isProAtom, restorePurchasesAtom } from '../../state/entitlement/entitlement';
 import { toastAtom } from '../../state/toast';
-import { useColors } from '../../theme/theme-context';
 
 export function SubscriptionSettings(): ReactElement {
-  const colors = useColors();
   const navigation = useNavigation();
   const { billing } = useAtomValue(adaptersAtom);
   const isPro = useAtomValue(isProAtom);
@@ -27,7 +23,7 @@ export function SubscriptionSettings(): ReactElement {
   const showStatus = (status: StoreStatus): void =>
     showToast({ message: STORE_MESSAGES[status].message });
 
-  async function restoreAndReport(): Promise<void> {
+  async function startRestore(): Promise<void> {
     setIsRestoring(true);
     showStatus(await restorePurchases());
     setIsRestoring(false);
@@ -39,16 +35,15 @@ export function SubscriptionSettings(): ReactElement {
         icon={BadgeCheck}
         title="Corridor Pro"
         description="Stocks, ETFs, both desks and voice"
-        accessory={isPro && <Pill label="Active" tone="gain" />}
+        badge={isPro ? { label: 'Active', tone: 'gain' } : undefined}
         onPress={() => navigation.navigate('Paywall', {})}
       />
       <Divider />
       <ListRow
         icon={RotateCcw}
         title="Restore purchases"
-        accessory={isRestoring && <ActivityIndicator color={colors.accent} />}
-        isDisabled={isRestoring}
-        onPress={restoreAndReport}
+        isLoading={isRestoring}
+        onPress={startRestore}
       />
       <Divider />
       <ListRow

@@ -50,7 +50,7 @@ export function CreditSpreadCard({
       <SpreadFigures atoms={atoms} />
       <View style={styles.rows}>
         <Divider />
-        <CoverageLine count={strategy === 'bullPut' ? 'aboveLowerCount' : 'belowUpperCount'} />
+        <CoverageLine countKey={strategy === 'bullPut' ? 'aboveLowerCount' : 'belowUpperCount'} />
         <Divider />
         <Touchable
           label={PANEL_TITLE}

@@ -11,8 +11,9 @@ import { Card } from '../../components/layout/Card';
 import { Divider } from '../../components/layout/Divider';
 import { Row } from '../../components/layout/Row';
 import { ScreenContent } from '../../components/layout/Screen';
+import { CREDIT_SPREAD_STRATEGIES } from '../../engine/options/credit-spread';
 import { getDefaultWidth, SPREAD_WIDTHS } from '../../engine/options/strikes';
-import { TermNote } from '../../features/glossary/TermNote';
+import { BoundaryNote } from '../../features/glossary/TermNote';
 import { HorizonControl } from '../../features/model/HorizonControl';
 import { useModel } from '../../features/model/model-context';
 import { ModelBanner, ModelScreen } from '../../features/model/ModelScreen';
@@ -23,9 +24,9 @@ import { spacing } from '../../theme/metrics';
 import { ContractsStepper, parseContracts } from './ContractsStepper';
 import type { SpreadSize } from './credit-spread-atoms';
 import { CreditSpreadCard } from './CreditSpreadCard';
+import { ExpirationGapBanner } from './ExpirationGapBanner';
 
 const WIDTH_OPTIONS = SPREAD_WIDTHS.map((value) => ({ value, label: formatDollars(value) }));
-const STRATEGIES = ['bullPut', 'bearCall'] as const;
 
 export function StrategyDeskScreen({
   route: { params },
@@ -42,7 +43,7 @@ export function StrategyDeskScreen({
         <ModelBanner />
         <Card>
           <Curve />
-          <TermNote term="boundaries" text="Model odds: 90% each, 80% for both" />
+          <BoundaryNote />
           <Divider />
           <HorizonControl />
         </Card>
@@ -97,7 +98,8 @@ function CreditSpreads(): ReactElement {
         </Field>
       </Row>
       {!parsedContracts.isValid && <FieldError message={parsedContracts.message} />}
-      {STRATEGIES.map((strategy) => (
+      <ExpirationGapBanner />
+      {CREDIT_SPREAD_STRATEGIES.map((strategy) => (
         <CreditSpreadCard
           key={strategy}
           strategy={strategy}

@@ -11,7 +11,11 @@ import { Text } from '../../components/display/Text';
 import { Banner } from '../../components/feedback/Banner';
 import { Skeleton, SkeletonBlock } from '../../components/feedback/Skeleton';
 import { Divider } from '../../components/layout/Divider';
-import { buildCreditSpread, type CreditSpreadInput } from '../../engine/options/credit-spread';
+import {
+  buildCreditSpread,
+  CREDIT_SPREAD_STRATEGIES,
+  type CreditSpreadInput,
+} from '../../engine/options/credit-spread';
 import { analyzePosition, type Leg } from '../../engine/options/position';
 import { getDefaultWidth } from '../../engine/options/strikes';
 import { useModel } from '../../features/model/model-context';
@@ -48,7 +52,7 @@ function convertStructure({ name, rationale, legs }: Structure): Suggestion {
 
 /** The Strategy Desk's viable spreads. */
 function listLocalSuggestions(input: Omit<CreditSpreadInput, 'strategy'>): Suggestion[] {
-  return (['bullPut', 'bearCall'] as const).flatMap((strategy) => {
+  return CREDIT_SPREAD_STRATEGIES.flatMap((strategy) => {
     const spread = buildCreditSpread({ ...input, strategy });
     if (spread.status !== 'viable') return [];
     const side = strategy === 'bullPut' ? 'below the lower' : 'above the upper';

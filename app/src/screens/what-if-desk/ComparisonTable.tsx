@@ -58,7 +58,6 @@ export function ComparisonTable({ analysis, selectedKind }: ComparisonTableProps
       </Row>
       <FontScaleLimitContext value={1.3}>
         <Row aria-hidden isWrapping gap="xs">
-          {' '}
           <View style={labelStyle} />
           {STRUCTURE_OPTIONS.map(({ value, label }) => (
             <Text
@@ -86,7 +85,6 @@ export function ComparisonTable({ analysis, selectedKind }: ComparisonTableProps
             <View key={label} accessible aria-label={`${label}: ${summary}`} style={styles.row}>
               <Divider />
               <Row isWrapping gap="xs">
-                {' '}
                 <Text variant="caption" color="muted" style={labelStyle}>
                   {label}
                 </Text>

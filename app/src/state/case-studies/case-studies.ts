@@ -8,28 +8,25 @@ import {
   type BacktestRefusal,
   type BacktestWindow,
 } from '../../engine/backtest/backtest';
-import { addDays } from '../../engine/calendar/dates';
-import { createUuid } from '../../platform/uuid';
 import { caseStudyCollection, type CaseStudy } from '../../storage/case-studies';
 import { todayAtom } from '../device';
-import { hasAccessAtom } from '../entitlement/gate';
-import { longHistory, recentHistory } from '../market-data/history';
-import { COMMODITY_PRESETS } from '../market-data/presets';
+import { longHistory } from '../market-data/history';
 import { createRecordAtoms } from '../records';
 import { deletedSampleSymbolsAtom, updateSettingsAtom } from '../settings/settings';
-import { toastAtom, WRITE_FAILURE_MESSAGE } from '../toast';
 
-const SAMPLE_SYMBOLS = [...COMMODITY_PRESETS.map((preset) => preset.symbol), 'SPY', 'NVDA'];
-const SAMPLE_START_AGE_DAYS = 90;
-const SAMPLE_HORIZON_DAYS = 30;
-/** A sample's id derives from its symbol, so concurrent runs write the same record. */
-const SAMPLE_ID_NAMESPACE = '7f0c1f2e-5b1a-4c57-9d3e-6a2b8c4d1e90';
+const ID_NAMESPACE = '7f0c1f2e-5b1a-4c57-9d3e-6a2b8c4d1e90';
 
 export const caseStudies = createRecordAtoms(caseStudyCollection, 'Case study deleted');
 
-export function createCaseStudy(symbol: string, backtest: Backtest): CaseStudy {
+/** The id derives from the window, so storing the same backtest again replaces it. */
+export function createCaseStudy(
+  symbol: string,
+  backtest: Backtest,
+  { isSample } = { isSample: false },
+): CaseStudy {
+  const id = v5([symbol, backtest.startDate, backtest.horizonDays, isSample].join(), ID_NAMESPACE);
   const createdAt = new Date().toISOString();
-  return { ...backtest, id: createUuid(), symbol, createdAt, isSample: false };
+  return { ...backtest, id, symbol, createdAt, isSample };
 }
 
 export type BacktestOutcome =
@@ -58,35 +55,6 @@ export const createBacktestAtom = atom(
     }
   },
 );
-
-/** Loads the case studies and stores each missing sample that the user can open. */
-export const refreshCaseStudiesAtom = atom(null, async (get, set) => {
-  await set(caseStudies.loadAtom);
-  if (get(caseStudies.loadStateAtom).status !== 'loaded') return;
-  const today = get(todayAtom);
-  const startDate = addDays(today, -SAMPLE_START_AGE_DAYS);
-  const missingSymbols = SAMPLE_SYMBOLS.filter(
-    (symbol) =>
-      get(hasAccessAtom)({ symbol }) &&
-      !get(deletedSampleSymbolsAtom).includes(symbol) &&
-      !get(caseStudies.listAtom).some((record) => record.isSample && record.symbol === symbol),
-  );
-
-  const writes = missingSymbols.map(async (symbol) => {
-    const { history } = await set(recentHistory.loadAtom, symbol);
-    const result =
-      history &&
-      runBacktest(history.closes, { today, startDate, horizonDays: SAMPLE_HORIZON_DAYS });
-    if (result?.status !== 'settled') return;
-    const id = v5(symbol, SAMPLE_ID_NAMESPACE);
-    await set(caseStudies.saveAtom, {
-      ...createCaseStudy(symbol, result.backtest),
-      id,
-      isSample: true,
-    });
-  });
-  await Promise.all(writes).catch(() => set(toastAtom, { message: WRITE_FAILURE_MESSAGE }));
-});
 
 export const deleteCaseStudyAtom = atom(null, async (get, set, caseStudy: CaseStudy) => {
   const isDeleted = await set(caseStudies.deleteAtom, caseStudy);

@@ -21,6 +21,10 @@ export const PRESETS: readonly PresetSymbol[] = [
 export const COMMODITY_PRESETS = PRESETS.filter((preset) => preset.assetClass === 'commodity');
 export const PRO_PRESETS = PRESETS.filter((preset) => preset.proOnly);
 
+export function isFreeSymbol(symbol: string): boolean {
+  return PRESETS.some((preset) => preset.symbol === symbol && !preset.proOnly);
+}
+
 export function isCommodity(symbol: string): boolean {
   return COMMODITY_PRESETS.some((preset) => preset.symbol === symbol);
 }

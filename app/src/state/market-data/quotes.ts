@@ -4,6 +4,7 @@ import { atomFamily } from 'jotai-family';
 import type { Quote, QuoteList } from '../../api/generated/types.gen';
 import { quoteCache } from '../../storage/market-cache';
 import { adaptersAtom } from '../adapters';
+import { isOnlineAtom, nowAtom } from '../device';
 import { createStableAtom } from '../stable-atom';
 import { createFailure, type RequestFailure } from './failure';
 
@@ -28,6 +29,15 @@ export const quoteFailureFamily = atomFamily((_symbol: string) =>
   atom<RequestFailure | null>(null),
 );
 
+const MAX_RESPONSE_AGE_MS = 90_000;
+
+const lastResponseAtAtom = atom(0);
+
+/** True from launch, or from a return after a pause, until the first request for quotes ends. */
+export const isAwaitingQuotesAtom = atom(
+  (get) => get(isOnlineAtom) && get(nowAtom) - get(lastResponseAtAtom) > MAX_RESPONSE_AGE_MS,
+);
+
 export const hydrateQuotesAtom = atom(null, async (_get, set) => {
   set(quotesAtom, await quoteCache.read());
 });
@@ -45,14 +55,10 @@ const applyQuotesAtom = atom(null, (get, set, symbols: readonly string[], list: 
   }
 });
 
-const applyFailureAtom = atom(null, (_get, set, symbols: readonly string[], error: unknown) => {
-  const failure = createFailure(error);
-  for (const symbol of symbols) set(quoteFailureFamily(symbol), failure);
-});
-
 /** Loads all quotes in one request. A failure keeps the cached quotes. */
 export const loadQuotesAtom = atom(null, async (get, set, symbols: readonly string[]) => {
   const { api } = get(adaptersAtom);
+  const previousQuotes = get(quotesAtom);
   const [firstSymbol, ...otherSymbols] = symbols;
   try {
     const list =
@@ -61,6 +67,12 @@ export const loadQuotesAtom = atom(null, async (get, set, symbols: readonly stri
         : await api.getQuotes(symbols);
     set(applyQuotesAtom, symbols, list);
   } catch (error) {
-    set(applyFailureAtom, symbols, error);
+    const failure = createFailure(error);
+    for (const symbol of symbols) {
+      // A later request may have succeeded while this one was pending.
+      const quote = get(quoteFamily(symbol));
+      if (!quote || previousQuotes.includes(quote)) set(quoteFailureFamily(symbol), failure);
+    }
   }
+  set(lastResponseAtAtom, Date.now());
 });

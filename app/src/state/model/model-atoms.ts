@@ -1,22 +1,10 @@
 import { atom, type Atom, type PrimitiveAtom } from 'jotai';
-import { atomFamily } from 'jotai-family';
 
 import type { Distribution } from '../../engine/probability/distribution';
-import type { VolatilitySource } from '../../format/labels';
 import { hv30Family } from '../market-data/market-status';
 import { quoteFiguresFamily } from '../market-data/quotes';
 import { riskFreeRateAtom } from '../settings/settings';
-
-export interface SelectedVolatility {
-  source: VolatilitySource;
-  /** A fraction. */
-  value: number;
-}
-
-/** Replaces HV30 for one symbol until the app restarts. */
-export const volatilityOverrideFamily = atomFamily((_symbol: string) =>
-  atom<SelectedVolatility | null>(null),
-);
+import { volatilityOverrideFamily, type SelectedVolatility } from './volatility-choice';
 
 /**
  * The model inputs of one screen. Components subscribe to the narrowest atom, so a slider step or

@@ -1,7 +1,9 @@
 import type { Getter } from 'jotai';
 
 import { calculateHeldProbability } from '../../engine/backtest/setup-outcome';
+import { getNewYorkDate } from '../../engine/calendar/dates';
 import { getExpirationDate } from '../../engine/calendar/expiration';
+import { getTradingDayOnOrBefore } from '../../engine/calendar/trading-days';
 import type { CreditSpread } from '../../engine/options/credit-spread';
 import type { PositionAnalysis } from '../../engine/options/position';
 import { getElement } from '../../engine/preconditions';
@@ -9,6 +11,7 @@ import { createUuid } from '../../platform/uuid';
 import type { Setup } from '../../storage/setups';
 import { todayAtom } from '../device';
 import { recentHistory } from '../market-data/history';
+import { quoteFamily } from '../market-data/quotes';
 import type { ModelAtoms } from '../model/model-atoms';
 import type { PriceTarget } from '../model/target';
 
@@ -77,6 +80,7 @@ export function createSetup(get: Getter, model: ModelAtoms, structure: SetupStru
   const closes = get(recentHistory.historyFamily(symbol))?.closes ?? [];
   const lastClose = getElement(closes, closes.length - 1);
   const savedOn = get(todayAtom);
+  const fetchedOn = getNewYorkDate(new Date(get(quoteFamily(symbol))?.fetchedAt ?? Date.now()));
 
   const snapshot = {
     ...EMPTY_STRUCTURE,
@@ -86,6 +90,7 @@ export function createSetup(get: Getter, model: ModelAtoms, structure: SetupStru
     createdAt: new Date().toISOString(),
     savedOn,
     spot,
+    ...(fetchedOn < getTradingDayOnOrBefore(savedOn) && { stalePriceDate: fetchedOn }),
     hv30: get(model.hv30Atom),
     volatility,
     volatilitySource: get(model.volatilityAtom).source,

@@ -9,8 +9,11 @@ import { toastAtom, WRITE_FAILURE_MESSAGE } from '../toast';
 
 export const setups = createRecordAtoms(setupCollection, 'Setup deleted');
 
+/** Omits setups saved on a stale price, whose odds were not those of their day. */
 export const setupSummaryAtom = atom((get) => {
-  const settledSetups = get(setups.listAtom).filter((setup) => setup.outcome);
+  const settledSetups = get(setups.listAtom).filter(
+    (setup) => setup.outcome && !setup.stalePriceDate,
+  );
   return {
     settledCount: settledSetups.length,
     heldCount: settledSetups.filter((setup) => setup.outcome?.held).length,

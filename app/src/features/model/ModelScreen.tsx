@@ -6,7 +6,7 @@ import { MessageCard } from '../../components/feedback/MessageCard';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { getDefaultHorizonDays } from '../../engine/calendar/expiration';
 import { todayAtom } from '../../state/device';
-import type { ProFeature } from '../../state/entitlement/gate';
+import { hasAccessAtom, type ProFeature } from '../../state/entitlement/gate';
 import {
   createSymbolQuery,
   marketStatusFamily,
@@ -46,7 +46,8 @@ export function ModelScreen(props: ModelScreenProps): ReactElement {
   );
   const query = useMemo(() => createSymbolQuery(symbol), [symbol]);
   const status = useAtomValue(marketStatusFamily(symbol));
-  const isReady = status === 'ready';
+  const request = feature ? { feature } : { symbol };
+  const isReady = useAtomValue(hasAccessAtom)(request) && status === 'ready';
 
   return (
     <ModelContext key={symbol} value={model}>
@@ -56,9 +57,9 @@ export function ModelScreen(props: ModelScreenProps): ReactElement {
           subtitle={(isReady && props.subtitle) || getSymbolName(symbol)}
           accessory={isReady && props.headerAccessory}
         />
-        <AccessGuard request={feature ? { feature } : { symbol }}>
+        <AccessGuard request={request}>
           <MarketPoller query={query} />
-          {isReady ? (
+          {status === 'ready' ? (
             props.children
           ) : (
             <ScreenContent>

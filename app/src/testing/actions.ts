@@ -1,6 +1,6 @@
 // Each action finds its control by accessibility label and completes the updates that follow.
 
-import { fireEvent, screen, type within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { flushUpdates } from './clock';
 
@@ -24,7 +24,9 @@ export async function submitText(label: Label, text: string): Promise<void> {
 }
 
 export async function setHorizon(days: number): Promise<void> {
-  fireEvent(screen.getByLabelText('Horizon'), 'valueChange', days);
+  const control = within(screen.getByLabelText('Horizon'));
+  const slider = control.getByTestId('horizon-slider', { includeHiddenElements: true });
+  fireEvent(slider, 'valueChange', days);
   await flushUpdates();
 }
 

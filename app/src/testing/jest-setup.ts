@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -52,13 +53,23 @@ setUpTests();
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 
+// React captures a stack for each element, which is slow at Jest's limit of 100 frames.
+Object.assign(Error, { stackTraceLimit: 8 });
+
 const consoleMessages: unknown[][] = [];
 
 beforeEach(async () => {
   for (const method of ['error', 'warn'] as const) {
     jest.spyOn(console, method).mockImplementation((...args) => consoleMessages.push(args));
   }
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   await AsyncStorage.clear();
+});
+
+// Reanimated releases an unmounted component on a later frame, and slows down until it has.
+afterEach(() => {
+  cleanup();
+  jest.runOnlyPendingTimers();
 });
 
 // Any console error or warning fails the test that caused it.

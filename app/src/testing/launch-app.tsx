@@ -57,7 +57,7 @@ function captureAppStateListeners(): Set<(status: AppStateStatus) => void> {
 
 async function renderApp(options: LaunchOptions): Promise<TestApp> {
   const { api = createFakeApi(), isPro = false, isOffline = false, now = NOW } = options;
-  jest.useFakeTimers({ now: new Date(now), doNotFake: ['nextTick', 'queueMicrotask'] });
+  jest.setSystemTime(new Date(now));
 
   const appStateListeners = captureAppStateListeners();
   const connection = createOfflineSwitch(api, {

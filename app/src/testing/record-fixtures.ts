@@ -35,7 +35,7 @@ export const BULL_PUT_SETUP: Setup = {
   isBrokerCredit: false,
   maxLoss: 486,
   pop: 0.935317,
-  heldProbability: 0.931887,
+  heldProbability: 0.931894,
   note: '',
   outcome: null,
 };

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
@@ -5,13 +6,17 @@ import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-rean
 import type { TextColor } from '../../theme/colors';
 import { useColors } from '../../theme/theme-context';
 import { typography } from '../../theme/typography';
+import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { Row } from '../layout/Row';
 
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 const MAX_FONT_SCALE = 1.3;
+const JUSTIFICATIONS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
 
 interface LiveFigureProps {
   label: string;
+  icon?: LucideIcon;
   text: DerivedValue<string>;
   variant: 'figureMedium' | 'figureLarge';
   align: 'left' | 'center' | 'right';
@@ -22,6 +27,7 @@ interface LiveFigureProps {
 /** A figure that changes without a React render. Only a text input has a native `text` prop. */
 export function LiveFigure({
   label,
+  icon,
   text,
   variant,
   align,
@@ -33,9 +39,12 @@ export function LiveFigure({
 
   return (
     <View style={[styles.container, { flex }]}>
-      <Text variant="caption" color="muted" align={align} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {label}
-      </Text>
+      <Row gap="xs" style={{ justifyContent: JUSTIFICATIONS[align] }}>
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {label}
+        </Text>
+        {icon && <Icon icon={icon} size={14} />}
+      </Row>
       <AnimatedTextInput
         testID={`readout-${label.toLowerCase()}`}
         readOnly

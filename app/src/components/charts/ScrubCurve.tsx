@@ -1,3 +1,4 @@
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -96,6 +97,7 @@ export function ScrubCurve({
           <LiveFigure label="Below" text={belowText} variant="figureMedium" align="left" />
           <LiveFigure
             label="Strike"
+            icon={MoveHorizontal}
             text={priceText}
             variant="figureLarge"
             align="center"

@@ -10,6 +10,9 @@ import { Row } from '../layout/Row';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** A longer value, such as a range of four-digit prices, would wrap the label. */
+const MAX_REGULAR_VALUE_LENGTH = 19;
+
 interface FigureRowProps {
   label: string;
   value: string;
@@ -21,7 +24,8 @@ interface FigureRowProps {
 /** A label and a figure on one line, read as one element. */
 export function FigureRow({ label, value, color, onExplain }: FigureRowProps): ReactElement {
   const accessibilityLabel = `${label}: ${value}`;
-  const variant = useCompactLayout() ? 'figureSmall' : 'figure';
+  const variant =
+    useCompactLayout() || value.length > MAX_REGULAR_VALUE_LENGTH ? 'figureSmall' : 'figure';
   const content = (
     <Row isSpread isWrapping>
       <Row gap="xs" style={styles.label}>

@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
 import { radii, shadows, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/theme-context';
 
 /** The card surface, for a `Touchable` that looks like a card. */
-export function useCardStyle(): ViewStyle {
-  return {
-    gap: spacing.md,
-    padding: spacing.base,
-    borderRadius: radii.card,
-    boxShadow: shadows.card,
-    backgroundColor: useColors().card,
-  };
+export function useCardStyle(): StyleProp<ViewStyle> {
+  return [styles.card, { backgroundColor: useColors().card }];
 }
 
 interface CardProps extends ViewProps {
@@ -22,14 +16,15 @@ interface CardProps extends ViewProps {
 
 export function Card({ isList = false, style, ...props }: CardProps): ReactElement {
   const cardStyle = useCardStyle();
-  return (
-    <View
-      style={[
-        cardStyle,
-        isList && { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.xs },
-        style,
-      ]}
-      {...props}
-    />
-  );
+  return <View style={[cardStyle, isList && styles.list, style]} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.md,
+    padding: spacing.base,
+    borderRadius: radii.card,
+    boxShadow: shadows.card,
+  },
+  list: { gap: 0, paddingVertical: spacing.xs },
+});

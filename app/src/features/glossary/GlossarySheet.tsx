@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Text } from '../../components/display/Text';
 import { Sheet } from '../../components/layout/Sheet';
-import { GLOSSARY, glossaryAtom } from './glossary';
+import { GLOSSARY } from './glossary';
+import { glossaryAtom } from './glossary-atoms';
 
 export function GlossarySheet(): ReactElement {
   const [{ term, isVisible }, setGlossary] = useAtom(glossaryAtom);

@@ -7,7 +7,8 @@ import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/display/Icon';
 import { Text } from '../../components/display/Text';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
-import { explainTermAtom, type GlossaryTerm } from './glossary';
+import type { GlossaryTerm } from './glossary';
+import { explainTermAtom } from './glossary-atoms';
 
 /** A caption that opens the explanation of a term. */
 export function TermNote({ term, text }: { term: GlossaryTerm; text: string }): ReactElement {

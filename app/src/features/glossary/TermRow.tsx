@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { FigureRow } from '../../components/display/FigureRow';
 import type { TextColor } from '../../theme/colors';
-import { explainTermAtom, GLOSSARY, type GlossaryTerm } from './glossary';
+import { GLOSSARY, type GlossaryTerm } from './glossary';
+import { explainTermAtom } from './glossary-atoms';
 
 interface TermRowProps {
   term: GlossaryTerm;

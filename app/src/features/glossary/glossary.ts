@@ -1,5 +1,3 @@
-import { atom } from 'jotai';
-
 export const GLOSSARY = {
   hv30: {
     title: 'HV30',
@@ -62,13 +60,3 @@ export const GLOSSARY = {
 } as const;
 
 export type GlossaryTerm = keyof typeof GLOSSARY;
-
-/** The term stays set while the sheet fades out. */
-export const glossaryAtom = atom<{ term: GlossaryTerm; isVisible: boolean }>({
-  term: 'hv30',
-  isVisible: false,
-});
-
-export const explainTermAtom = atom(null, (_get, set, term: GlossaryTerm) =>
-  set(glossaryAtom, { term, isVisible: true }),
-);

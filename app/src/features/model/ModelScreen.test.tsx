@@ -197,6 +197,18 @@ describe('the "Stale" banner', () => {
     expect(screen.getByText('Stale')).toBeOnTheScreen();
   });
 
+  it('does not appear when an old request fails after a newer one succeeded', async () => {
+    const timeout = createDeferred<void>();
+    app.api.getQuote.mockReturnValueOnce(
+      timeout.promise.then(() => Promise.reject(new ApiError('timeout'))),
+    );
+    await searchSymbol('CORN');
+    await press('Strategy Desk');
+    await timeout.resolve();
+
+    expect(screen.queryByText('Stale')).toBeNull();
+  });
+
   it('disappears after the next successful poll', async () => {
     app.api.getQuote.mockRejectedValueOnce(new ApiError('timeout'));
     await searchSymbol('CORN');

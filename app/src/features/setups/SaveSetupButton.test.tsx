@@ -60,6 +60,14 @@ it('saves the figures from when the sheet opened', async () => {
   expect(await readSetups()).toMatchObject([{ spot: 100 }]);
 });
 
+it('warns when the price is from an earlier trading day', async () => {
+  await relaunchApp({ isOffline: true, now: '2027-01-15T15:00:00Z' });
+  await searchSymbol('CORN');
+  await press('Save setup');
+
+  expect(screen.getByText(/uses the price from Jan 13/)).toBeOnTheScreen();
+});
+
 describe('without a global crypto, as on Hermes', () => {
   const descriptor = Object.getOwnPropertyDescriptor(globalThis, 'crypto');
 

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import type { PriceHistory } from '../../api/generated';
 import { enterText, press, searchSymbol } from '../../testing/actions';
+import { NOW } from '../../testing/clock';
+import { createDeferred } from '../../testing/deferred';
 import { launchApp, type TestApp } from '../../testing/launch-app';
 import { createCloses, scaleCloses } from '../../testing/market-fixtures';
 import { readSetups } from '../../testing/storage';
@@ -107,6 +110,16 @@ it.each(['0.9', '501', 'abc'])('refuses %p, keeps the text and stays on HV30', a
 it('offers the volatility of the past year', async () => {
   await openVolatilitySheet();
   await press('One year');
+
+  expect(screen.getByLabelText(/1-year vol 19\.70% in use/)).toBeOnTheScreen();
+});
+
+it('applies the volatility of the past year when the history arrives late', async () => {
+  const history = createDeferred<PriceHistory>();
+  app.api.getHistory.mockReturnValue(history.promise);
+  await openVolatilitySheet('CORN');
+  await press('One year');
+  await history.resolve({ symbol: 'CORN', closes: createCloses(), fetchedAt: NOW, isStale: false });
 
   expect(screen.getByLabelText(/1-year vol 19\.70% in use/)).toBeOnTheScreen();
 });

@@ -37,6 +37,10 @@ describe('the track record', () => {
     expect(screen.getByLabelText(/^Inside both: 21 of 22.*Model 80%/)).toBeOnTheScreen();
   });
 
+  it('says so when no rate is clearly below the model', () => {
+    expect(screen.getByText(/^No rate fell clearly short/)).toBeOnTheScreen();
+  });
+
   it('follows the slider', async () => {
     await setHorizon(7);
 
@@ -64,6 +68,21 @@ describe('the track record', () => {
 
     expect(await readCaseStudies()).toMatchObject([{ startDate: '2026-02-13', held90: false }]);
   });
+});
+
+it('names each rate that is clearly below the model', async () => {
+  // A rise of 1% a day ends every window above the upper boundary.
+  const closes = createCloses().map(({ date, close }, index) => ({
+    date,
+    close: close * 1.01 ** index,
+  }));
+  api.setMarket('SPY', { closes });
+  await searchSymbol('SPY');
+  await press(/held in 0 of 22/);
+
+  expect(
+    screen.getByText(/too confident about the 68% range, the upper boundary and both boundaries/),
+  ).toBeOnTheScreen();
 });
 
 it("shows each blueprint its own boundary's record", async () => {

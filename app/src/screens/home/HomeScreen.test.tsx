@@ -76,6 +76,16 @@ describe('requests', () => {
     expect(screen.getByLabelText(/^Corn expected move ±5\.7%/)).toBeOnTheScreen();
   });
 
+  it('shows "Updating…" until the first quotes arrive', async () => {
+    const api = createFakeApi();
+    api.getQuotes.mockReturnValueOnce(new Promise(() => undefined));
+    await launchApp({ api });
+    expect(screen.getByText('Updating…')).toBeOnTheScreen();
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(screen.queryByText('Updating…')).toBeNull();
+  });
+
   it('reloads on pull to refresh', async () => {
     const { api } = await launchApp();
     api.setMarket('CORN', { price: 101 });
@@ -172,6 +182,14 @@ describe('symbol search', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(message);
     expect(screen.getByLabelText('Search a symbol')).toHaveDisplayValue(text);
+  });
+
+  it('is empty again after a return from Analysis', async () => {
+    await launchApp();
+    await searchSymbol('CORN');
+    await press('Back');
+
+    expect(screen.getByLabelText('Search a symbol')).toHaveDisplayValue('');
   });
 
   it('offers the last five symbols opened, newest first', async () => {

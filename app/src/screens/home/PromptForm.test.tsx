@@ -44,6 +44,13 @@ describe('a prompt that the model reads', () => {
     expect(screen.getByText(/30 days \(default\)/)).toBeOnTheScreen();
   });
 
+  it('is answered with the expected move when it names no price', async () => {
+    app.api.parsePrompt.mockResolvedValue({ ...MODEL_REPLY, target: null, days: 7 });
+    await askQuestion('SPY in a week');
+
+    expect(screen.getByText(/68% chance of settling/)).toBeOnTheScreen();
+  });
+
   it('names the valid prices when the slider puts the target out of range', async () => {
     app.api.parsePrompt.mockResolvedValue(MODEL_REPLY);
     await askQuestion('SPY above 105');

@@ -51,6 +51,16 @@ describe('a backtest', () => {
     expect(screen.getByLabelText(/^AAPL backtest, Sep 2 – Oct 2, 2026/)).toBeOnTheScreen();
   });
 
+  it('is listed once when it is run twice', async () => {
+    await runBacktest('AAPL', '2026-09-02');
+    await press('Back');
+    await press('New backtest');
+    await runBacktest('AAPL', '2026-09-02');
+    await press('Back');
+
+    expect(screen.getAllByLabelText(/^AAPL backtest/)).toHaveLength(1);
+  });
+
   it('may start exactly 60 days ago', async () => {
     await runBacktest('AAPL', '2026-11-14');
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { press, runAccessibilityAction, searchSymbol } from '../../testing/actions';
 import { advanceTime } from '../../testing/clock';
@@ -135,6 +136,14 @@ describe('deleting', () => {
     expect(await readSetups()).toEqual([BULL_PUT_SETUP]);
   });
 
+  it('offers Undo for longer to a screen reader', async () => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+    await runAccessibilityAction(SETUP_CARD, 'delete');
+    await advanceTime(20_000);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
   it('keeps the setup when storage fails', async () => {
     jest.mocked(AsyncStorage.removeItem).mockRejectedValueOnce(new Error('disk I/O error'));
     await swipeRecord(BULL_PUT_SETUP.id, 250);
@@ -216,6 +225,13 @@ describe('scoring', () => {
     expect(screen.getByLabelText('Settled: 2')).toBeOnTheScreen();
     expect(screen.getByLabelText('Held: 1')).toBeOnTheScreen();
     expect(screen.getByLabelText('Model expected: 1.6')).toBeOnTheScreen();
+  });
+
+  it('leaves a setup with a stale price out of the totals', async () => {
+    await storeSetups({ ...BULL_PUT_SETUP, id: createRecordId(1), stalePriceDate: '2027-01-08' });
+    await openSaved({ api: createApi(95), now: AFTER_EXPIRATION });
+
+    expect(screen.getByLabelText('Settled: 1')).toBeOnTheScreen();
   });
 
   it('adds the outcome to the record and changes nothing else', async () => {

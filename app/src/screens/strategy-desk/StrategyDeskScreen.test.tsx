@@ -73,6 +73,13 @@ describe('blueprints', () => {
     expect(getBullPut().getByLabelText('Chance of profit: 85.7%')).toBeOnTheScreen();
   });
 
+  it('warn when the contract runs much longer than the horizon', async () => {
+    await openDesk();
+    await setHorizon(5);
+
+    expect(screen.getByText(/are for 5 days\. These contracts run 9 days/)).toBeOnTheScreen();
+  });
+
   it('offer no spread whose long strike would be negative', async () => {
     await openDesk(createApi(5, 0.25));
     await press('$5');

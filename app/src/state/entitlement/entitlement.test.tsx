@@ -111,6 +111,19 @@ describe("the store's answer", () => {
     expect(getTier()).toBe('pro');
   });
 
+  it('still applies if a purchase was cancelled while it was pending', async () => {
+    const { billing, setAppState } = await launchApp({ store: { purchaseStatus: 'cancelled' } });
+    const lateAnswer = createDeferred<StoreEntitlement>();
+    jest.spyOn(billing, 'getEntitlement').mockReturnValue(lateAnswer.promise);
+    await setAppState('active');
+    await press(/^SPY, \$/);
+    await press(/^Buy Pro/);
+    await press('Close');
+    await lateAnswer.resolve({ isPro: true, expiresAt: null });
+
+    expect(getTier()).toBe('pro');
+  });
+
   it.each([
     ['purchase', /^Buy Pro/],
     ['restore', 'Restore purchases'],

@@ -25,7 +25,8 @@ test('held, breached and pending setups', async ({ page }) => {
   await openAnalysis(page, 'CORN');
   await setHorizon(page, 14);
   await saveSetup(page);
-  await goBack(page);
+
+  await openApp(page, { pro: true });
   await openAnalysis(page, 'WEAT');
   await setHorizon(page, 60);
   await saveSetup(page);

@@ -35,10 +35,6 @@ function createProject(platform) {
     clearMocks: true,
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
-    moduleNameMapper: {
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    },
   };
 }
 

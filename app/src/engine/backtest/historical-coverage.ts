@@ -1,6 +1,6 @@
 import { addDays } from '../calendar/dates';
 import { assertHorizonDays } from '../calendar/expiration';
-import { BOUNDARY_SIGMA_COUNT, calculateSigmaAtPrice } from '../probability/distribution';
+import { BOUNDARY_SIGMA_COUNT, calculateHorizonVolatility } from '../probability/distribution';
 import type { DailyClose } from '../probability/volatility';
 import { isSettlementFinal } from './settlement';
 import { getStartConditions, type StartCondition } from './start-conditions';
@@ -53,12 +53,17 @@ interface SettledWindow {
 /** Each window starts at the first close on or after the previous window's end date. */
 function listWindows(closes: readonly DailyClose[], horizonDays: number): SettledWindow[] {
   const windows: SettledWindow[] = [];
+  // The horizon volatility per unit of annual volatility, which all windows share.
+  const horizonScale = calculateHorizonVolatility({
+    spot: 1,
+    volatility: 1,
+    rate: 0,
+    days: horizonDays,
+  });
 
   function addWindow(start: StartCondition, settlement: StartCondition): void {
     if (settlement === start || start.hv30 === 0) return;
-    // A sigma count does not depend on the rate.
-    const distribution = { spot: start.close, volatility: start.hv30, rate: 0, days: horizonDays };
-    const sigmaCount = calculateSigmaAtPrice(distribution, settlement.close);
+    const sigmaCount = Math.log(settlement.close / start.close) / (start.hv30 * horizonScale);
     windows.push({ start, settlement, sigmaCount });
   }
 

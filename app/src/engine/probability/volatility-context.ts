@@ -33,7 +33,9 @@ export function calculateTrailingPercentile(
 
   const current = getElement(values, index);
   let rank = 0;
-  for (const value of values.slice(index - earlierCount, index)) {
+  // An interpreter runs an indexed loop much faster than an iterator.
+  for (let earlierIndex = index - earlierCount; earlierIndex < index; earlierIndex++) {
+    const value = values[earlierIndex] ?? NaN;
     if (value < current) rank += 1;
     else if (value === current) rank += 0.5;
   }

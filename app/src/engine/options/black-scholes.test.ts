@@ -135,6 +135,19 @@ describe('valuePosition', () => {
     expect(() => valuePosition(DISTRIBUTION, [createPut(0, 1)])).toThrow('strike must be positive');
   });
 
+  it.each([-5, NaN, Infinity].flatMap((strike) => [createCall(strike, 1), createPut(strike, -1)]))(
+    'rejects a $optionType with a strike of $strike after a valid leg',
+    (leg) => {
+      expect(() => valuePosition(DISTRIBUTION, [createPut(95, 1), leg])).toThrow(
+        'strike must be positive',
+      );
+    },
+  );
+
+  it('rejects an infinite quantity of a worthless option', () => {
+    expect(() => valuePosition(DISTRIBUTION, [createPut(1e-9, Infinity)])).toThrow('quantity');
+  });
+
   it('rejects a quantity of NaN', () => {
     expect(() => valuePosition(DISTRIBUTION, [createPut(95, NaN)])).toThrow('quantity');
   });

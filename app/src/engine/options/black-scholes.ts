@@ -1,4 +1,4 @@
-import { assertFinite, assertPositive, getElement } from '../preconditions';
+import { assertFinite, assertPositive } from '../preconditions';
 import {
   calculateHorizonVolatility,
   DAYS_PER_YEAR,
@@ -35,6 +35,11 @@ export interface Valuation extends Greeks {
 
 const POINTS_PER_UNIT = 100;
 
+function assertLeg({ strike, quantity }: Leg): void {
+  assertPositive('strike', strike);
+  assertFinite('quantity', quantity);
+}
+
 /**
  * The Black-Scholes price and Greeks of European options without dividends that expire in
  * distribution.days. All five figures are linear in three sums over the legs.
@@ -50,9 +55,7 @@ export function valuePosition(distribution: Distribution, legs: readonly Leg[]):
   let densitySum = 0; // Σ shares * φ(d1)
   // An interpreter runs an indexed loop much faster than an iterator.
   for (let index = 0; index < legs.length; index++) {
-    const { optionType, strike, quantity } = getElement(legs, index);
-    assertPositive('strike', strike);
-    assertFinite('quantity', quantity);
+    const { optionType, strike, quantity } = legs[index] as Leg;
     const isCall = optionType === 'call';
     const shareCount = quantity * SHARES_PER_CONTRACT;
     const signedShareCount = isCall ? shareCount : -shareCount;
@@ -69,6 +72,9 @@ export function valuePosition(distribution: Distribution, legs: readonly Leg[]):
       moneyness;
     densitySum += shareCount * density;
   }
+
+  // An invalid strike or quantity always makes this sum NaN or infinite.
+  if (!Number.isFinite(strikeSum)) legs.forEach(assertLeg);
 
   const volatilityTerm = densitySum * horizonVolatility;
   return {

@@ -29,11 +29,15 @@ export const MAX_SIGMA_COUNT = 4;
 export function calculateHorizonVolatility(distribution: Distribution): number {
   'worklet';
   const { spot, volatility, rate, days } = distribution;
-  assertPositive('spot', spot);
-  assertPositive('volatility', volatility);
-  assertFinite('rate', rate);
-  assertPositive('days', days);
-  return volatility * Math.sqrt(days / DAYS_PER_YEAR);
+  const horizonVolatility = volatility * Math.sqrt(days / DAYS_PER_YEAR);
+  // Valid input needs only this check. The assertions find and name the invalid field.
+  if (!(spot > 0 && horizonVolatility > 0 && Number.isFinite(spot + horizonVolatility + rate))) {
+    assertPositive('spot', spot);
+    assertPositive('volatility', volatility);
+    assertFinite('rate', rate);
+    assertPositive('days', days);
+  }
+  return horizonVolatility;
 }
 
 /** The mean of the log price, as a sigma count. */

@@ -14,7 +14,7 @@ export interface Stat {
 
 /** Labelled figures across the width of a card. Each is read as one element. */
 export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
-  const variant = useCompactLayout() ? 'figure' : 'figureMedium';
+  const isCompact = useCompactLayout();
   return (
     <Row isSpread isWrapping align="flex-start">
       {stats.map(({ label, value, color }, index) => {
@@ -22,10 +22,10 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
         const align = index === 0 ? 'left' : innerAlign;
         return (
           <View key={label} accessible aria-label={`${label}: ${value}`}>
-            <Text variant="caption" color="muted" align={align}>
+            <Text variant={isCompact ? 'micro' : 'caption'} color="muted" align={align}>
               {label}
             </Text>
-            <Text variant={variant} color={color} align={align}>
+            <Text variant={isCompact ? 'figure' : 'figureMedium'} color={color} align={align}>
               {value}
             </Text>
           </View>

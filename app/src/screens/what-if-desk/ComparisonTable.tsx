@@ -57,7 +57,7 @@ export function ComparisonTable({ analysis, selectedKind }: ComparisonTableProps
         </Text>
       </Row>
       <FontScaleLimitContext value={1.3}>
-        <Row aria-hidden isWrapping gap="xs">
+        <Row aria-hidden isWrapping>
           <View style={labelStyle} />
           {STRUCTURE_OPTIONS.map(({ value, label }) => (
             <Text
@@ -84,7 +84,7 @@ export function ComparisonTable({ analysis, selectedKind }: ComparisonTableProps
           return (
             <View key={label} accessible aria-label={`${label}: ${summary}`} style={styles.row}>
               <Divider />
-              <Row isWrapping gap="xs">
+              <Row isWrapping>
                 <Text variant="caption" color="muted" style={labelStyle}>
                   {label}
                 </Text>

@@ -2,12 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/theme-context';
 import { fonts } from '../../theme/typography';
 import { Icon } from '../display/Icon';
-import { Text } from '../display/Text';
+import { MAX_FONT_SCALE, Text } from '../display/Text';
 import { Field } from './Field';
+import { FIELD_BOX_STYLE } from './field-box';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -53,7 +54,7 @@ export function TextField({
         {prefix && <Affix text={prefix} />}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
@@ -80,14 +81,7 @@ function Affix({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  field: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.control,
-    borderWidth: 1,
-  },
+  field: FIELD_BOX_STYLE,
   fieldWithAccessory: { paddingRight: 0 },
   input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, padding: 0, fontSize: 15 },
   multilineInput: { minHeight: 124, paddingVertical: spacing.md, textAlignVertical: 'top' },

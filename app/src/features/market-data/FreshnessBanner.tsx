@@ -8,7 +8,7 @@ import { formatMarketTime } from '../../format/dates';
 import { todayAtom } from '../../state/device';
 import { createFreshnessAtoms } from '../../state/market-data/freshness';
 import type { MarketQuery } from '../../state/market-data/market-status';
-import { describeMarketProblem } from './market-problems';
+import { describeMarketProblem, formatMarketProblem } from './market-problems';
 import { useReload } from './use-reload';
 
 /** Says when the data of `query` is stale, missing or waiting out a rate limit. */
@@ -21,7 +21,7 @@ export function FreshnessBanner({ query }: { query: MarketQuery }): ReactElement
   const { isReloading, reloadMarketData } = useReload(query);
 
   const retryAction = { label: isReloading ? 'Retrying…' : 'Retry', onPress: reloadMarketData };
-  const problem = failureKind && describeMarketProblem(failureKind, query.quoteSymbols.join(', '));
+  const symbols = query.quoteSymbols.join(', ');
   const offlineNote = failureKind === 'offline' ? "You're offline. " : '';
 
   return (
@@ -36,10 +36,10 @@ export function FreshnessBanner({ query }: { query: MarketQuery }): ReactElement
         />
       )}
       {retryAt !== null && <RetryCountdown key={retryAt} retryAt={retryAt} />}
-      {problem && !staleSince && retryAt === null && (
+      {failureKind && !staleSince && retryAt === null && (
         <Banner
-          icon={problem.icon}
-          message={`${problem.title}. ${problem.message}`}
+          icon={describeMarketProblem(failureKind, symbols).icon}
+          message={formatMarketProblem(failureKind, symbols)}
           action={retryAction}
         />
       )}

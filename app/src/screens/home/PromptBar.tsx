@@ -3,13 +3,13 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FIELD_BOX_STYLE } from '../../components/controls/field-box';
 import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/display/Icon';
 import { Pill } from '../../components/display/Pill';
 import { Text } from '../../components/display/Text';
 import { useProGate } from '../../features/gate/use-pro-gate';
 import { hasAccessAtom } from '../../state/entitlement/gate';
-import { radii, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/theme-context';
 import { useCompactLayout } from '../../theme/use-compact-layout';
 import { PromptForm } from './PromptForm';
@@ -44,14 +44,6 @@ export function PromptBar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    minHeight: 46,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.control,
-    borderWidth: 1,
-  },
+  bar: FIELD_BOX_STYLE,
   placeholder: { flex: 1 },
 });

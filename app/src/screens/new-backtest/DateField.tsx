@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Field } from '../../components/controls/Field';
+import { FIELD_BOX_STYLE } from '../../components/controls/field-box';
 import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/display/Icon';
 import { Text } from '../../components/display/Text';
 import { formatFullDate } from '../../format/dates';
 import type { DatePickerProps } from '../../platform/DatePicker';
 import { adaptersAtom } from '../../state/adapters';
-import { radii, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/theme-context';
 
 interface DateFieldProps extends Omit<DatePickerProps, 'onClose'> {
@@ -47,13 +47,5 @@ export function DateField({ label, errorMessage, ...pickerProps }: DateFieldProp
 }
 
 const styles = StyleSheet.create({
-  field: {
-    minHeight: 46,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.control,
-    borderWidth: 1,
-  },
+  field: { ...FIELD_BOX_STYLE, justifyContent: 'space-between' },
 });
